@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+
+/** WGS84 degrees. */
+export type Position = z.infer<typeof positionSchema>;
+
+export interface Town extends Position {
+  name: string;
+  county: string;
+  population: number;
+}

@@ -1,0 +1,17 @@
+export const commonMessages = {
+  field_required: 'Fill this in.',
+  field_invalid: 'Check this entry.',
+  field_too_long: 'This is too long. Shorten it.',
+  date_invalid: 'Enter a real date.',
+  timestamp_invalid: 'Enter a real date and time.',
+  request_invalid: 'The request is not valid. {{reason}}',
+  request_too_large: 'The request is too large.',
+  request_too_deep: 'The request is nested more than {{maxDepth}} levels deep.',
+  text_unsupported: 'The text holds a character that cannot be stored. Retype it.',
+  unauthorized: 'Sign in to continue.',
+  not_found: 'We could not find that.',
+  id_conflict: 'This was already sent with different details. Start it again.',
+  rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+  service_unavailable: 'The service is not available right now. Try again shortly.',
+  internal_error: 'Something went wrong on our side. Try again shortly.',
+} as const;

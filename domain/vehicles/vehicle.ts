@@ -1,0 +1,3 @@
+export const vehicleTypes = ['snowmobile', 'atv', 'boat'] as const;
+
+export type VehicleType = (typeof vehicleTypes)[number];
