@@ -1,0 +1,36 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+/** A transaction satisfies this type too. */
+export type Database = Kysely<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Rows carry dates and instants as the strings that the API sends, and counts as numbers. */
+function createTypeParsers(): pg.TypeOverrides {
+  const { DATE, TIMESTAMPTZ, INT8 } = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(DATE, value => value);
+  types.setTypeParser(TIMESTAMPTZ, value => new Date(value).toISOString());
+  types.setTypeParser(INT8, Number);
+  return types;
+}
+
+export function connectDatabase(connectionString: string): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    types: createTypeParsers(),
+  });
+  // A lost connection rejects its query and leaves the pool. Without these listeners, its `error`
+  // event would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

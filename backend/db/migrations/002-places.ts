@@ -1,0 +1,27 @@
+export default `
+create table places (
+  id text primary key,
+  type text not null,
+  name text not null,
+  town text,
+  county text,
+  lat double precision not null,
+  lng double precision not null,
+  geometry jsonb,
+  hours text,
+  phone text,
+  amenities text[] not null,
+  updated_at timestamptz not null
+);
+
+create table stockings (
+  id integer generated always as identity primary key,
+  place_id text not null references places on delete cascade,
+  species text not null,
+  count integer not null check (count > 0),
+  size_inches double precision,
+  date date not null
+);
+create index on stockings (place_id);
+create index on stockings (date);
+`;

@@ -1,0 +1,3 @@
+export interface VehicleTables {
+  vehicles: { id: string; customerRecordId: string };
+}
