@@ -1,0 +1,3 @@
+export function TagTurkeyButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ActiveLicenses() {
+  return null;
+}

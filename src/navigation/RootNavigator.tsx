@@ -1,0 +1,76 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ComponentType } from 'react';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useServices } from '../hooks/useServices';
+import { accountScreens } from '../screens/account/registry';
+import { courseScreens } from '../screens/courses/registry';
+import { lawScreens } from '../screens/laws/registry';
+import { mapScreens } from '../screens/map/registry';
+import { placeScreens } from '../screens/place/registry';
+import { scienceScreens } from '../screens/science/registry';
+import { storeScreens } from '../screens/store/registry';
+import { taggingScreens } from '../screens/tagging/registry';
+import { vehicleScreens } from '../screens/vehicles/registry';
+import { walletScreens } from '../screens/wallet/registry';
+import { colors } from '../theme';
+import type { RootParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+// Each registry has checked its screens' props against their routes.
+const featureScreens = Object.entries({
+  ...accountScreens,
+  ...courseScreens,
+  ...lawScreens,
+  ...mapScreens,
+  ...placeScreens,
+  ...scienceScreens,
+  ...storeScreens,
+  ...taggingScreens,
+  ...vehicleScreens,
+  ...walletScreens,
+}) as [keyof RootParams, ComponentType][];
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page, card: colors.card },
+};
+
+export function RootNavigator() {
+  const { session } = useServices();
+  const navigationRef = useNavigationContainerRef<RootParams>();
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(
+    () =>
+      session.state.subscribe((current, previous) => {
+        const hasExpired = current.user && previous.token && !current.token;
+        if (hasExpired && navigationRef.isReady()) navigationRef.navigate('SignIn');
+      }),
+    [navigationRef, session],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {featureScreens.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

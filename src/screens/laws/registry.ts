@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../../navigation/ScreenRegistry';
+
+export type LawParams = {
+  LawSection: { sectionId: string };
+};
+
+export const lawScreens: Partial<ScreenRegistry<LawParams>> = {};

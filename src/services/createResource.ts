@@ -1,0 +1,81 @@
+import { queryOptions } from '@tanstack/react-query';
+import { z } from 'zod';
+import type { Route } from '../../domain/contract/route';
+import type { StoreLocation } from '../stores/persistence/createPersistence';
+import type { CoreServices } from './createCoreServices';
+
+interface ResourceOptions<T> extends Omit<StoreLocation, 'scope'> {
+  route: Pick<Route, 'method' | 'path' | 'summary' | 'access'> & { response: z.ZodType<T> };
+  /** How long a download satisfies `prefetch`. */
+  staleTimeMs?: number;
+}
+
+export type Resource<T> = ReturnType<typeof createResource<T>>;
+
+/**
+ * The reply of a GET route, kept on the phone without expiry, and per user for an `account` route.
+ * The store holds the data; the query client tracks and deduplicates the downloads.
+ */
+export function createResource<T>(
+  { api, device, persistence, queryClient, session }: CoreServices,
+  { name, medium, route, staleTimeMs = 0 }: ResourceOptions<T>,
+) {
+  const isPrivate = route.access === 'account';
+  const cache = persistence.createStore<{ data: T; savedAt: string } | null>({
+    name,
+    medium,
+    scope: isPrivate ? 'user' : 'device',
+    durability: 'bestEffort',
+    schema: z.object({ data: route.response, savedAt: z.string() }).nullable(),
+    initialValue: null,
+  });
+
+  function getQueryOptions() {
+    return queryOptions({
+      queryKey: [name, isPrivate ? session.state.getState().user?.id : null],
+      staleTime: staleTimeMs,
+      async queryFn({ signal }) {
+        const data = (await api.call(route)) as T;
+        const savedAt = device.getCurrentTime().toISOString();
+        if (!signal.aborted) await cache.update(() => ({ data, savedAt }));
+        return savedAt;
+      },
+    });
+  }
+
+  /** Downloads unless a download is running or fresh. Never rejects. */
+  async function prefetch(): Promise<void> {
+    if (isPrivate && !session.state.getState().user) return;
+    await queryClient.prefetchQuery(getQueryOptions());
+  }
+
+  async function discardRunningDownload(): Promise<void> {
+    const { queryKey } = getQueryOptions();
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
+
+  return {
+    cache,
+    getQueryOptions,
+    prefetch,
+    getData: (): T | undefined => cache.getValue()?.data,
+
+    /** Starts a new download, as needed after a write or for a retry. Never rejects. */
+    async refresh(): Promise<void> {
+      await discardRunningDownload();
+      await prefetch();
+    },
+
+    /** Applies the reply of a write to the cached data, so that it shows without a download. */
+    async updateData(change: (data: T | undefined) => T): Promise<void> {
+      await Promise.all([
+        discardRunningDownload(),
+        cache.update(cached => ({
+          data: change(cached?.data),
+          savedAt: cached?.savedAt ?? device.getCurrentTime().toISOString(),
+        })),
+      ]);
+    },
+  };
+}
