@@ -70,6 +70,9 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          // Identifiers, such as color and route names, and punctuation.
+          words: { exclude: ['[a-z][\\w.-]*', '[^A-Za-z]+'] },
+          callees: { exclude: ['t', 'navigate', 'push', 'replace', 'popTo'] },
           'jsx-attributes': {
             include: ['.*[lL]abel', 'title', 'message', 'description', 'placeholder', '.*[hH]int'],
           },

@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.flatMap(name => directories.map(directory => join(directory, name))).find(
+      path => existsSync(path),
+    );
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions() {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+}

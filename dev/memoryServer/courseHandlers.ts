@@ -1,0 +1,6 @@
+import type { FastifyInstance } from 'fastify';
+import type { MemoryState } from './memoryState';
+
+export function registerCourseHandlers(_server: FastifyInstance, _state: MemoryState) {
+  return {};
+}

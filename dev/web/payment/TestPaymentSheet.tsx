@@ -1,0 +1,3 @@
+export function TestPaymentSheet() {
+  return null;
+}
