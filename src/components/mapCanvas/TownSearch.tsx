@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import type { Town } from '../../../domain/geo/position';
+import { towns } from '../../../region/towns';
+import { colors, spacing } from '../../theme';
+import { Column } from '../common/Column';
+import { ListRow } from '../common/ListRow';
+import { SearchBox } from '../common/SearchBox';
+import { Text } from '../common/Text';
+
+const MAX_RESULT_COUNT = 12;
+
+interface TownSearchProps {
+  onSelect(town: Town): void;
+  /** Stays mounted under the results. */
+  children: ReactNode;
+}
+
+export function TownSearch({ onSelect, children }: TownSearchProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const results = towns
+    .filter(town => town.name.toLowerCase().includes(query.trim().toLowerCase()))
+    .slice(0, MAX_RESULT_COUNT);
+
+  function selectTown(town: Town): void {
+    Keyboard.dismiss();
+    setQuery('');
+    onSelect(town);
+  }
+
+  return (
+    <>
+      <View style={styles.searchBox}>
+        <SearchBox label={t('mapCanvas.picker.searchTown')} value={query} onChangeText={setQuery} />
+      </View>
+      <Column fills>
+        <Column gap={0} fills style={isSearching && styles.hidden}>
+          {children}
+        </Column>
+        {isSearching && (
+          <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+            {results.map(town => (
+              <ListRow
+                key={`${town.name}, ${town.county}`}
+                icon="home-city-outline"
+                label={town.name}
+                description={t('mapCanvas.picker.county', { county: town.county })}
+                onPress={() => selectTown(town)}
+              />
+            ))}
+            {results.length === 0 && (
+              <Text variant="supporting" isCentered style={styles.noMatch}>
+                {t('mapCanvas.picker.noTown')}
+              </Text>
+            )}
+          </ScrollView>
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchBox: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: 12,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  hidden: { display: 'none' },
+  noMatch: { padding: spacing.betweenSections },
+});
