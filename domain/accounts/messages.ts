@@ -1,1 +1,25 @@
-export const accountMessages = {} as const;
+export const accountMessages = {
+  account_email_invalid: 'Enter an email address like name@example.com.',
+  account_email_taken: 'This email already has an account. Sign in, or reset your password.',
+  account_password_required: 'Enter your password.',
+  account_password_too_short: 'Use at least 8 characters.',
+  account_password_too_long: 'Use at most 128 characters.',
+  account_password_wrong: 'That is not your password.',
+  account_credentials_wrong: 'That email and password do not match. Check both and try again.',
+  account_attempts_exceeded_one: 'Too many tries. Try again in a minute.',
+  account_attempts_exceeded: 'Too many tries. Try again in {{count}} minutes.',
+  account_code_malformed: 'Enter the 8 digits from the email.',
+  account_code_wrong: 'That code is wrong or has expired. Use the newest email, or get a new code.',
+  account_name_invalid: 'Enter the full name, as it appears on an ID.',
+  account_birth_date_invalid: 'Enter a real date as month/day/year, like 06/15/1985.',
+  account_birth_date_in_future: 'A birth date cannot be in the future.',
+  account_birth_date_too_early: 'Check the year. That is more than {{maxAge}} years ago.',
+  account_phone_invalid: 'Enter 10 digits, or start an overseas number with +.',
+  account_state_invalid: 'Enter a state or province, by name or by its two letters.',
+  account_zip_invalid: 'Enter a ZIP code of 5 or 9 digits.',
+  account_postal_code_invalid: 'Enter a postal code like E3B 5H1.',
+  account_residency_required: 'Choose one.',
+  account_link_failed:
+    'We could not link a record with those details. Check them, or contact the agency.',
+  account_already_linked: 'Your account already has a Customer ID.',
+} as const;

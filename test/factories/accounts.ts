@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { DataContext } from '../../backend/context';
 import { createSession } from '../../backend/modules/accounts/sessions';
+import type { Profile } from '../../domain/accounts/profile';
 import type { User } from '../../domain/accounts/user';
 
-export function buildUser(overrides: Partial<User> = {}): User {
-  const id = randomUUID();
+export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
-    id,
-    authId: randomUUID(),
-    email: `user-${id.slice(0, 8)}@test.example`,
     fullName: 'Test Resident',
     dob: '1985-06-15',
     phone: '(207) 555-0101',
@@ -17,6 +14,17 @@ export function buildUser(overrides: Partial<User> = {}): User {
     state: 'ME',
     zip: '04330',
     residency: 'resident',
+    ...overrides,
+  };
+}
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  const id = randomUUID();
+  return {
+    id,
+    authId: randomUUID(),
+    email: `user-${id.slice(0, 8)}@test.example`,
+    ...buildProfile(),
     customerId: null,
     createdAt: '2026-01-01T12:00:00.000Z',
     ...overrides,

@@ -6,6 +6,7 @@ create table customer_records (
   dob date,
   email text
 );
+create index on customer_records (upper(translate(customer_id, ' -', '')));
 
 create table users (
   id uuid primary key default gen_random_uuid(),
@@ -30,4 +31,24 @@ create table sessions (
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
+
+create table verification_codes (
+  user_id uuid not null references users on delete cascade,
+  purpose text not null,
+  code_hash text not null,
+  customer_record_id uuid references customer_records on delete cascade,
+  expires_at timestamptz not null,
+  primary key (user_id, purpose)
+);
+
+create table attempt_counters (
+  key_hash bytea primary key,
+  attempt_count integer not null,
+  expires_at timestamptz not null
+);
+create index on attempt_counters (expires_at);
+
+create table account_deletions (
+  id uuid primary key
+);
 `;

@@ -1,4 +1,31 @@
 import type { FastifyInstance } from 'fastify';
+import { accountRoutes } from '../../../domain/accounts/routes';
 import type { ServerContext } from '../../context';
+import { registerRoute } from '../../http/registerRoute';
+import { logIn, signUp } from './authentication';
+import { getUser } from './queries';
+import { revokeSession } from './sessions';
+import { updateProfile } from './updateProfile';
 
-export function registerAccountRoutes(_server: FastifyInstance, _context: ServerContext) {}
+export function registerAccountRoutes(server: FastifyInstance, context: ServerContext) {
+  registerRoute(server, accountRoutes.signUp, ({ body, request }) =>
+    signUp(context, body, request.ip),
+  );
+
+  registerRoute(server, accountRoutes.logIn, ({ body, request }) =>
+    logIn(context, body, request.ip),
+  );
+
+  registerRoute(server, accountRoutes.logOut, ({ request }) => {
+    const { authorization = '' } = request.headers;
+    return revokeSession(context, authorization.slice('Bearer '.length));
+  });
+
+  registerRoute(server, accountRoutes.getUser, ({ account }) =>
+    getUser(context.db, account.userId),
+  );
+
+  registerRoute(server, accountRoutes.updateProfile, ({ account, body }) =>
+    updateProfile(context, account.userId, body),
+  );
+}

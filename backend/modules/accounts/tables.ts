@@ -20,4 +20,16 @@ export interface AccountTables {
     passwordHash: string;
   };
   sessions: { tokenHash: Buffer; userId: string; expiresAt: Timestamp };
+  /** Holds the newest code of each user and purpose. */
+  verificationCodes: {
+    userId: string;
+    purpose: 'password_reset' | 'customer_link';
+    codeHash: string;
+    /** The record that a `customer_link` code was issued for. */
+    customerRecordId: string | null;
+    expiresAt: Timestamp;
+  };
+  attemptCounters: { keyHash: Buffer; attemptCount: number; expiresAt: Timestamp };
+  /** The client-generated ids of completed deletion requests. */
+  accountDeletions: { id: string };
 }
