@@ -6,7 +6,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
-import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useServices } from '../hooks/useServices';
 import { accountScreens } from '../screens/account/registry';
 import { courseScreens } from '../screens/courses/registry';
@@ -21,6 +20,7 @@ import { walletScreens } from '../screens/wallet/registry';
 import { colors } from '../theme';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -46,7 +46,7 @@ const navigationTheme: Theme = {
 export function RootNavigator() {
   const { session } = useServices();
   const navigationRef = useNavigationContainerRef<RootParams>();
-  const isMotionReduced = useReducedMotion();
+  const stackOptions = useStackOptions();
 
   useEffect(
     () =>
@@ -63,9 +63,7 @@ export function RootNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      >
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {featureScreens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

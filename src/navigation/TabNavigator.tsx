@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { AccountScreen } from '../screens/account/AccountScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
 import { LawsScreen } from '../screens/laws/LawsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
+import { HomeStack } from './HomeStack';
 import { renderInErrorBoundary } from './renderInErrorBoundary';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -19,7 +19,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Home" component={HomeStack} />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Wallet" component={WalletScreen} />
       <Tab.Screen name="Laws" component={LawsScreen} />

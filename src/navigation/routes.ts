@@ -24,7 +24,8 @@ export type TabParams = {
   /** `layers` replaces the chosen layers. `amenity` keeps only the places that have it. */
   Map: { layers: PlaceType[]; amenity?: string; view?: 'map' | 'list' } | undefined;
   Wallet: undefined;
-  Laws: { activity: LawActivity } | undefined;
+  /** Replaces both the chosen activity and the search text. */
+  Laws: { activity?: LawActivity; query?: string } | undefined;
   Account: undefined;
 };
 

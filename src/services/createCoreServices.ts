@@ -18,10 +18,11 @@ export function createCoreServices(device: Device) {
   const session = createSession(device.secrets, persistence);
   const connection = createStore(() => ({ isOnline: true }));
   const minuteClock = createMinuteClock(device);
-  const syncListeners = new Set<() => void>();
+  const syncListeners = new Set<() => unknown>();
 
-  function triggerSync(): void {
-    for (const listener of syncListeners) listener();
+  /** Resolves when every listener has finished. Each listener reports its own failure. */
+  async function triggerSync(): Promise<void> {
+    await Promise.allSettled([...syncListeners].map(async listener => listener()));
   }
 
   return {
@@ -45,7 +46,7 @@ export function createCoreServices(device: Device) {
     triggerSync,
 
     /** `listener` runs at launch, on foreground, on reconnect and on sign-in. */
-    subscribeToSync(listener: () => void): Unsubscribe {
+    subscribeToSync(listener: () => unknown): Unsubscribe {
       const subscription = () => listener();
       syncListeners.add(subscription);
       return () => syncListeners.delete(subscription);
@@ -59,13 +60,13 @@ export function createCoreServices(device: Device) {
         minuteClock.start(),
         device.connection.subscribe(isOnline => connection.setState({ isOnline })),
         connection.subscribe((current, previous) => {
-          if (current.isOnline && !previous.isOnline) triggerSync();
+          if (current.isOnline && !previous.isOnline) void triggerSync();
         }),
         device.lifecycle.subscribe(isForeground => {
-          if (isForeground) triggerSync();
+          if (isForeground) void triggerSync();
         }),
         session.state.subscribe((current, previous) => {
-          if (current.token && current.token !== previous.token) triggerSync();
+          if (current.token && current.token !== previous.token) void triggerSync();
         }),
       ]);
     },

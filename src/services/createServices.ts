@@ -40,7 +40,7 @@ export function createServices(device: Device) {
       core.subscribeToSync(agencyConfig.prefetch),
       ...Object.values(features).map(feature => feature.start()),
     ]);
-    core.triggerSync();
+    void core.triggerSync();
     return stop;
   }
 

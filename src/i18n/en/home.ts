@@ -1,1 +1,80 @@
-export const home = {} as const;
+export const home = {
+  tagline: '{{regionName}}’s woods and waters',
+  buyLicense: 'Buy a license',
+  savedWaters: 'Saved waters',
+  hubsTitle: 'Get outside',
+  hubs: {
+    fish: { title: 'Fish', summary: 'Stocked waters, bait and laws' },
+    hunt: { title: 'Hunt', summary: 'Hunt, trap and tag a turkey' },
+    explore: { title: 'Explore', summary: 'Land to hike, bike, bird and forage' },
+    rideAndBoat: { title: 'Ride & Boat', summary: 'Boats, paddling, sleds and ATVs' },
+    science: { title: 'Community Science', summary: 'Report the wildlife you see' },
+  },
+  sections: {
+    places: 'Where to go',
+    licenses: 'Before you go',
+    harvest: 'After the hunt',
+    trapping: 'Trapping',
+    courses: 'Learn',
+    registration: 'Register',
+    laws: 'Know the rules',
+    science: 'Take part',
+  },
+  links: {
+    stockedWaters: { label: 'Stocked waters', description: 'What went in, where and when' },
+    specialLawWaters: {
+      label: 'Special-law waters',
+      description: 'Waters with rules of their own',
+    },
+    waterAccess: { label: 'Water access', description: 'Launches for boats, canoes and kayaks' },
+    trailerRamps: { label: 'Trailer ramps', description: 'Back a boat down to the water' },
+    carryInLaunches: { label: 'Carry-in launches', description: 'Put in a canoe or kayak' },
+    baitShops: { label: 'Baitfish retailers', description: 'Hours and phone numbers' },
+    huntingAreas: {
+      label: 'Public hunting land',
+      description: 'Wildlife Management Areas open to hunting',
+    },
+    viewingAreas: {
+      label: 'Wildlife viewing',
+      description: 'Areas for birders and wildlife watchers',
+    },
+    publicLand: {
+      label: 'Wildlife Management Areas',
+      description: 'Public land for hikers, bikers and foragers',
+    },
+    taggingStations: { label: 'Tagging stations', description: 'Register game in person' },
+    gameProcessors: { label: 'Game processors', description: 'Have your game cut and wrapped' },
+    fishingLicenses: {
+      label: 'Fishing licenses',
+      description: 'Buy one and show it with no signal',
+    },
+    huntingLicenses: { label: 'Hunting licenses', description: 'Licenses and turkey permits' },
+    trappingLicenses: {
+      label: 'Trapping licenses',
+      description: 'Buy one and show it with no signal',
+    },
+    fishingLaws: { label: 'Fishing laws', description: 'Seasons, limits and methods' },
+    huntingLaws: { label: 'Hunting laws', description: 'Seasons, hours and limits' },
+    trappingLaws: { label: 'Trapping laws', description: 'Seasons, sets and tending' },
+    boatingLaws: { label: 'Boating laws', description: 'Equipment and operation' },
+    ridingLaws: { label: 'Snowmobile and ATV laws', description: 'Where and how you may ride' },
+    publicLandLaws: {
+      label: 'Rules on management areas',
+      description: 'Check what is allowed before you go',
+    },
+    tagTurkey: { label: 'Tag a turkey', description: 'Record your bird, even with no signal' },
+    myHarvests: { label: 'My harvests', description: 'Your tags and confirmation numbers' },
+    safetyCourses: { label: 'Safety courses', description: 'Find a date and book a seat' },
+    huntingWorkshops: {
+      label: 'Learn-to-hunt workshops',
+      description: 'Start out with an instructor',
+    },
+    myRegistrations: { label: 'My registrations', description: 'Your course seats and waitlists' },
+    vehicles: {
+      label: 'Boats, snowmobiles and ATVs',
+      description: 'Register, renew and show your decal',
+    },
+    projects: { label: 'Science projects', description: 'Join one and report what you see' },
+    myObservations: { label: 'My observations', description: 'What you reported, sent or waiting' },
+  },
+} as const;
