@@ -1,8 +1,9 @@
-import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ServerContext } from './context';
 import { createHttpServer } from './http/createHttpServer';
+import { createLoggingOptions } from './http/createLoggingOptions';
+import { registerOpenApi } from './http/registerOpenApi';
+import { registerRateLimit } from './http/registerRateLimit';
 import { registerAccountRoutes } from './modules/accounts/routes';
 import { findAccountByToken } from './modules/accounts/sessions';
 import { registerCourseRoutes } from './modules/courses/routes';
@@ -31,10 +32,13 @@ const moduleRegistrars = [
 ];
 
 export async function createServer(context: ServerContext): Promise<FastifyInstance> {
+  const { LOG_LEVEL, RATE_LIMIT_PER_MINUTE, TRUSTED_PROXIES } = context.settings;
   const server = createHttpServer(token => findAccountByToken(context, token), {
-    logger: { level: context.settings.LOG_LEVEL },
+    ...createLoggingOptions(LOG_LEVEL),
+    trustProxy: TRUSTED_PROXIES,
   });
-  await server.register(swagger, { openapi: {}, transform: jsonSchemaTransform });
+  await registerRateLimit(server, RATE_LIMIT_PER_MINUTE);
+  await registerOpenApi(server);
   for (const registerModule of moduleRegistrars) await registerModule(server, context);
   return server;
 }

@@ -7,6 +7,19 @@ import { createNotFoundError } from './RefusalError';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 
+/** The time allowed to receive one whole request, sized for photos on a weak signal. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
+const SECURITY_HEADERS = {
+  // Android's HTTP cache would otherwise keep private replies on disk.
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'DENY',
+};
+
 type FindAccount = (token: string) => Promise<Account | undefined>;
 
 declare module 'fastify' {
@@ -25,6 +38,7 @@ export function createHttpServer(
 ): FastifyInstance {
   const server = Fastify({
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
     ...options,
   });
@@ -37,8 +51,7 @@ export function createHttpServer(
     throw createNotFoundError();
   });
   server.addHook('onRequest', (_request, reply, done) => {
-    // Android's HTTP cache would otherwise keep private replies on disk.
-    reply.header('cache-control', 'no-store');
+    reply.headers(SECURITY_HEADERS);
     done();
   });
   server.addHook('preValidation', (request, _reply, done) => {

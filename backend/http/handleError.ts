@@ -7,6 +7,7 @@ import type {
 import type { ErrorResponse } from '../../domain/contract/errorResponse';
 import { describeViolation } from '../../domain/rules/describeViolation';
 import { isRuleCode } from '../../domain/rules/violation';
+import { isTransientDatabaseError } from './isTransientDatabaseError';
 import { RefusalError } from './RefusalError';
 
 const MAX_REPORTED_ISSUES = 20;
@@ -23,7 +24,10 @@ function describeSchemaIssues(issues: FastifySchemaValidationError[]): ErrorResp
   return { code: 'request_invalid', message: [...reasons].join(' '), fields };
 }
 
-function convertToRefusal({ statusCode = 500, message }: FastifyError): RefusalError {
+function convertToRefusal(error: FastifyError): RefusalError {
+  if (isTransientDatabaseError(error))
+    return new RefusalError({ code: 'service_unavailable' }, 503);
+  const { statusCode = 500, message } = error;
   if (statusCode === 413) return new RefusalError({ code: 'request_too_large' }, statusCode);
   if (statusCode === 429) return new RefusalError({ code: 'rate_limited' }, statusCode);
   if (statusCode >= 500) return new RefusalError({ code: 'internal_error' }, 500);
@@ -33,6 +37,6 @@ function convertToRefusal({ statusCode = 500, message }: FastifyError): RefusalE
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (error.validation) return reply.code(400).send(describeSchemaIssues(error.validation));
   const refusal = error instanceof RefusalError ? error : convertToRefusal(error);
-  if (refusal.statusCode >= 500) request.log.error(error);
+  if (refusal.statusCode >= 500) request.log.error({ err: error }, 'request failed');
   return reply.code(refusal.statusCode).send(refusal.response);
 }
