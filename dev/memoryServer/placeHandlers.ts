@@ -1,6 +1,23 @@
 import type { FastifyInstance } from 'fastify';
+import { registerRoute } from '../../backend/http/registerRoute';
+import { registerPlaceListRoute } from '../../backend/modules/places/routes';
+import { buildPlaceSnapshot } from '../../backend/modules/places/snapshot';
+import type { LawSection } from '../../domain/laws/lawSection';
+import { lawRoutes } from '../../domain/laws/routes';
+import type { Place } from '../../domain/places/place';
 import type { MemoryState } from './memoryState';
 
-export function registerPlaceHandlers(_server: FastifyInstance, _state: MemoryState) {
-  return {};
+export function registerPlaceHandlers(server: FastifyInstance, state: MemoryState) {
+  const places = new Map<string, Place>();
+  const lawSections = new Map<string, LawSection>();
+
+  registerRoute(server, lawRoutes.listLaws, () => [...lawSections.values()]);
+  registerPlaceListRoute(server, state, () =>
+    buildPlaceSnapshot({
+      places: [...places.values()],
+      lawPlaceIds: [...lawSections.values()].flatMap(section => section.placeIds),
+    }),
+  );
+
+  return { places, lawSections };
 }

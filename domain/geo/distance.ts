@@ -1,6 +1,6 @@
 import type { Position } from './position';
 
-const EARTH_RADIUS_KM = 6371.0088;
+export const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Haversine distance. */

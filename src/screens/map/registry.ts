@@ -1,7 +1,8 @@
 import type { ScreenRegistry } from '../../navigation/ScreenRegistry';
+import { ChooseTownScreen } from './ChooseTownScreen';
 
 export type MapParams = {
   ChooseTown: undefined;
 };
 
-export const mapScreens: Partial<ScreenRegistry<MapParams>> = {};
+export const mapScreens: ScreenRegistry<MapParams> = { ChooseTown: ChooseTownScreen };

@@ -1,0 +1,78 @@
+import Flatbush from 'flatbush';
+import { getCircleBox, getGeometryBox } from '../geo/boundingBox';
+import { getDistanceKm } from '../geo/distance';
+import type { Position } from '../geo/position';
+import { createPlaceMatcher, findNearestPlacePoint } from './createPlaceMatcher';
+import type { Place } from './place';
+import type { PlaceFilters, PlaceMatch, PlaceQuery, Viewpoint } from './placeQuery';
+import { sortMatches } from './sortMatches';
+
+/** The radii that `findNearest` tries in turn before it scans the whole state. */
+const NEAREST_SEARCH_RADII_KM = [10, 30, 90];
+
+export type PlaceIndex = ReturnType<typeof createPlaceIndex>;
+
+function buildSpatialTree(places: readonly Place[]): Flatbush {
+  const tree = new Flatbush(places.length);
+  for (const { geometry, lat, lng } of places) {
+    const box = geometry && getGeometryBox(geometry);
+    if (box) tree.add(box.west, box.south, box.east, box.north);
+    else tree.add(lng, lat);
+  }
+  tree.finish();
+  return tree;
+}
+
+/** Every place of the state. `lawPlaceIds` are the places that any law section names. */
+export function createPlaceIndex(places: readonly Place[], lawPlaceIds: Iterable<string>) {
+  const specialLawPlaceIds = new Set(lawPlaceIds);
+  const placesById = new Map(places.map(place => [place.id, place]));
+  // Flatbush rejects an empty list.
+  const tree = places.length > 0 ? buildSpatialTree(places) : null;
+
+  /** The places whose bounding box meets that of the circle. */
+  function findCandidates(center: Position, radiusKm: number): Place[] {
+    const { west, south, east, north } = getCircleBox(center, radiusKm);
+    return tree?.search(west, south, east, north).map(index => places[index] as Place) ?? [];
+  }
+
+  /** Filters, labels and sorts. A place matches once, however many chosen layers show it. */
+  function findPlaces(query: PlaceQuery): PlaceMatch[] {
+    const { radiusKm = Infinity } = query;
+    const center = radiusKm === Infinity ? null : (query.center ?? query.origin);
+    const { findLayer, labelPlace } = createPlaceMatcher(query, specialLawPlaceIds);
+    const matches: PlaceMatch[] = [];
+    for (const place of center ? findCandidates(center, radiusKm) : places) {
+      const layer = findLayer(place);
+      if (!layer) continue;
+      if (center && getDistanceKm(center, findNearestPlacePoint(center, place)) > radiusKm)
+        continue;
+      matches.push(labelPlace(place, layer));
+    }
+    return sortMatches(matches, query.sortOrder);
+  }
+
+  /** The `count` matches nearest to `origin`, however far away they are. */
+  function findNearest(query: Viewpoint & PlaceFilters & { origin: Position }, count: number) {
+    const findWithin = (radiusKm: number) =>
+      findPlaces({ ...query, radiusKm, center: null, sortOrder: 'nearest' }).slice(0, count);
+    for (const radiusKm of NEAREST_SEARCH_RADII_KM) {
+      const matches = findWithin(radiusKm);
+      if (matches.length === count) return matches;
+    }
+    return findWithin(Infinity);
+  }
+
+  return {
+    places,
+    findPlaces,
+    findNearest,
+    getPlace: (id: string): Place | undefined => placesById.get(id),
+
+    /** The labels of one place, with no filter. */
+    labelPlace(place: Place, viewpoint: Viewpoint): PlaceMatch {
+      const matcher = createPlaceMatcher({ ...viewpoint, layers: [] }, specialLawPlaceIds);
+      return matcher.labelPlace(place, place.type);
+    },
+  };
+}
