@@ -3,7 +3,7 @@ import type { Database } from '../../db/database';
 import { RefusalError } from '../../http/RefusalError';
 
 /** For an account that was deleted after its request was authenticated. */
-export function createUnauthorizedError(): RefusalError {
+function createUnauthorizedError(): RefusalError {
   return new RefusalError({ code: 'unauthorized' }, 401);
 }
 
@@ -24,4 +24,14 @@ export function findCredentials(db: Database, email: string) {
     .select(['id as userId', 'authId', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
+}
+
+/** Serializes the changes to one account, and blocks its deletion until the transaction ends. */
+export function lockUser(transaction: Database, userId: string) {
+  return transaction
+    .selectFrom('users')
+    .select(['email', 'passwordHash', 'customerRecordId'])
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(createUnauthorizedError);
 }

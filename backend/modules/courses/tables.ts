@@ -1,5 +1,6 @@
 import type { Generated } from 'kysely';
 import type { CourseType } from '../../../domain/courses/course';
+import type { Participant, Registration } from '../../../domain/courses/registration';
 import type { Timestamp } from '../../../domain/dates/timestamp';
 import type { Position } from '../../../domain/geo/position';
 
@@ -17,5 +18,14 @@ export interface CourseTables {
     capacity: number;
     seatsTaken: Generated<number>;
     cancelledAt: Timestamp | null;
+  };
+  courseRegistrations: Participant & {
+    id: string;
+    /** The order of arrival, which the waitlist follows. */
+    sequence: Generated<number>;
+    userId: string;
+    courseId: string;
+    status: Registration['status'];
+    createdAt: Timestamp;
   };
 }
