@@ -7,6 +7,7 @@ create table customer_records (
   email text
 );
 create index on customer_records (upper(translate(customer_id, ' -', '')));
+create sequence issued_customer_numbers start 100001;
 
 create table users (
   id uuid primary key default gen_random_uuid(),

@@ -4,9 +4,13 @@ import type { DataContext } from '../../context';
 import { RefusalError } from '../../http/RefusalError';
 import { countAttempt, limitFailedAttempts } from './attemptCounters';
 import { getGuessLimits, getSignUpLimits } from './attemptLimits';
-import { findCredentials } from './queries';
+import { findCredentials, lockUser } from './queries';
 import { hashSecret, verifySecret } from './secretHash';
 import { grantSession, type Account } from './sessions';
+
+function createWrongCredentialsError(): RefusalError {
+  return new RefusalError({ code: 'account_credentials_wrong' }, 401);
+}
 
 /** Inserts a user without a profile, and the customer record that will own their purchases. */
 export async function createAccount(context: DataContext, signUp: SignUp): Promise<Account> {
@@ -42,10 +46,14 @@ export function logIn(
   return limitFailedAttempts(context, getGuessLimits('password', email, ipAddress), async () => {
     const credentials = await findCredentials(context.db, email);
     const isCorrect = await verifySecret(credentials?.passwordHash, password);
-    if (!credentials || !isCorrect) {
-      throw new RefusalError({ code: 'account_credentials_wrong' }, 401);
-    }
-    return grantSession(context, credentials.userId);
+    if (!credentials || !isCorrect) throw createWrongCredentialsError();
+
+    return context.db.transaction().execute(async db => {
+      // A reset during the verification must not leave a session made with the old password.
+      const { passwordHash } = await lockUser(db, credentials.userId);
+      if (passwordHash !== credentials.passwordHash) throw createWrongCredentialsError();
+      return grantSession({ ...context, db }, credentials.userId);
+    });
   });
 }
 

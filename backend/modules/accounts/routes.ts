@@ -2,7 +2,10 @@ import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from '../../../domain/accounts/routes';
 import type { ServerContext } from '../../context';
 import { registerRoute } from '../../http/registerRoute';
+import { deleteAccount, isDeletionComplete } from './accountDeletion';
 import { logIn, signUp } from './authentication';
+import { linkCustomer, requestLinkCode } from './customerLink';
+import { requestResetCode, resetPassword } from './passwordReset';
 import { getUser } from './queries';
 import { revokeSession } from './sessions';
 import { updateProfile } from './updateProfile';
@@ -21,6 +24,14 @@ export function registerAccountRoutes(server: FastifyInstance, context: ServerCo
     return revokeSession(context, authorization.slice('Bearer '.length));
   });
 
+  registerRoute(server, accountRoutes.requestResetCode, ({ body, request }) =>
+    requestResetCode(context, body.email, request.ip),
+  );
+
+  registerRoute(server, accountRoutes.resetPassword, ({ body, request }) =>
+    resetPassword(context, body, request.ip),
+  );
+
   registerRoute(server, accountRoutes.getUser, ({ account }) =>
     getUser(context.db, account.userId),
   );
@@ -28,4 +39,20 @@ export function registerAccountRoutes(server: FastifyInstance, context: ServerCo
   registerRoute(server, accountRoutes.updateProfile, ({ account, body }) =>
     updateProfile(context, account.userId, body),
   );
+
+  registerRoute(server, accountRoutes.requestLinkCode, ({ account, body }) =>
+    requestLinkCode(context, account.userId, body),
+  );
+
+  registerRoute(server, accountRoutes.linkCustomer, ({ account, body }) =>
+    linkCustomer(context, account.userId, body.code),
+  );
+
+  registerRoute(server, accountRoutes.deleteAccount, ({ account, body }) =>
+    deleteAccount(context, account.userId, body),
+  );
+
+  registerRoute(server, accountRoutes.getDeletionStatus, async ({ params }) => ({
+    isDeleted: await isDeletionComplete(context.db, params.id),
+  }));
 }
