@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { positionSchema } from '../../../../domain/geo/position';
+
+const draftPositionSchema = positionSchema.extend({
+  /** Null for a dropped pin. */
+  accuracyMeters: z.number().nullable(),
+});
+
+export type DraftPosition = z.infer<typeof draftPositionSchema>;
+
+/** What the tagging and observation drafts share. */
+export const draftSchema = z.object({
+  /** The id that the record will have. */
+  id: z.string(),
+  /** The rejected outbox item that this draft corrects. */
+  correctedId: z.string().nullable(),
+  /** False while the draft holds only the time and position that the form filled in. */
+  isEdited: z.boolean(),
+  occurredAt: z.string(),
+  position: draftPositionSchema.nullable(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
