@@ -10,4 +10,13 @@ export const licenseRoutes = {
     access: 'account',
     response: z.array(licenseSchema),
   },
+  listLicenseKeys: {
+    method: 'GET',
+    path: '/licenses/keys',
+    summary: 'Get the JWK Set that verifies license QR codes',
+    access: 'public',
+    response: z.object({
+      keys: z.array(z.object({ kty: z.string(), crv: z.string(), x: z.string() })),
+    }),
+  },
 } as const satisfies Record<string, Route>;

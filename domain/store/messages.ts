@@ -1,1 +1,16 @@
-export const storeMessages = {} as const;
+export const storeMessages = {
+  store_profile_required: 'Complete your profile before you buy.',
+  store_order_empty: 'Your cart is empty.',
+  store_order_too_large: 'An order holds at most 20 items. Remove some, and buy them next.',
+  store_line_repeated: '{{productName}} is in this order twice.',
+  store_product_unavailable: 'An item in this order is no longer on sale.',
+  store_resident_only: '{{productName}} is for residents only.',
+  store_nonresident_only: '{{productName}} is for nonresidents only.',
+  store_too_young: '{{productName}} is for people aged {{minAge}} or older on {{validFrom, date}}.',
+  store_too_old: '{{productName}} is for people aged {{maxAge}} or younger on {{validFrom, date}}.',
+  store_already_held: '{{productName}} is already in your wallet.',
+  store_license_missing: 'You need the {{licenseName}} to buy the {{productName}}.',
+  store_license_unavailable: '{{productName}} needs a license that is not on sale to you here.',
+  payment_signature_invalid: 'The notice does not carry a valid signature.',
+  payment_amount_mismatch: 'The amount does not match the order.',
+} as const;

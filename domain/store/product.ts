@@ -38,3 +38,17 @@ export const productSchema = z.object({
 });
 
 export type Product = z.infer<typeof productSchema>;
+
+const DEFAULT_TERM_MONTHS = 12;
+
+export function getTermMonths(registration: Product): number {
+  return registration.termMonths ?? DEFAULT_TERM_MONTHS;
+}
+
+export function coversActivity(
+  product: Pick<Product, 'activity'>,
+  activity: Product['activity'],
+): boolean {
+  const isCombined = activity === 'fish' || activity === 'hunt';
+  return product.activity === activity || (product.activity === 'combination' && isCombined);
+}

@@ -24,12 +24,38 @@ create table products (
 create table orders (
   id uuid primary key,
   customer_record_id uuid not null references customer_records,
+  holder_name text not null,
+  holder_dob date not null,
   total integer not null,
   status text not null,
   payment_ref text,
   created_at timestamptz not null
 );
 create index on orders (customer_record_id);
+
+create table order_lines (
+  order_id uuid not null references orders,
+  line_index integer not null,
+  product_id text not null references products,
+  product_name text not null,
+  price integer not null,
+  refund_status text,
+  primary key (order_id, line_index)
+);
+
+create table duplicate_payments (
+  order_id uuid not null references orders,
+  payment_ref text not null,
+  refund_status text not null,
+  received_at timestamptz not null,
+  primary key (order_id, payment_ref)
+);
+
+create table license_keys (
+  public_key text primary key
+);
+
+create sequence document_numbers start 100001;
 
 create table licenses (
   id uuid primary key default gen_random_uuid(),
