@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 import { getCircleBox, getGeometryBox } from '../geo/boundingBox';
 import { getDistanceKm } from '../geo/distance';
 import type { Position } from '../geo/position';
+import { createNameSearch, type NameSearch } from '../text/createNameSearch';
 import { createPlaceMatcher, findNearestPlacePoint } from './createPlaceMatcher';
 import type { Place } from './place';
 import type { PlaceFilters, PlaceMatch, PlaceQuery, Viewpoint } from './placeQuery';
@@ -11,6 +12,10 @@ import { sortMatches } from './sortMatches';
 const NEAREST_SEARCH_RADII_KM = [10, 30, 90];
 
 export type PlaceIndex = ReturnType<typeof createPlaceIndex>;
+
+function getPlaceDistanceKm(origin: Position, place: Place): number {
+  return getDistanceKm(origin, findNearestPlacePoint(origin, place));
+}
 
 function buildSpatialTree(places: readonly Place[]): Flatbush {
   const tree = new Flatbush(places.length);
@@ -29,6 +34,7 @@ export function createPlaceIndex(places: readonly Place[], lawPlaceIds: Iterable
   const placesById = new Map(places.map(place => [place.id, place]));
   // Flatbush rejects an empty list.
   const tree = places.length > 0 ? buildSpatialTree(places) : null;
+  let nameSearch: NameSearch<Place> | undefined;
 
   /** The places whose bounding box meets that of the circle. */
   function findCandidates(center: Position, radiusKm: number): Place[] {
@@ -45,8 +51,7 @@ export function createPlaceIndex(places: readonly Place[], lawPlaceIds: Iterable
     for (const place of center ? findCandidates(center, radiusKm) : places) {
       const layer = findLayer(place);
       if (!layer) continue;
-      if (center && getDistanceKm(center, findNearestPlacePoint(center, place)) > radiusKm)
-        continue;
+      if (center && getPlaceDistanceKm(center, place) > radiusKm) continue;
       matches.push(labelPlace(place, layer));
     }
     return sortMatches(matches, query.sortOrder);
@@ -63,16 +68,28 @@ export function createPlaceIndex(places: readonly Place[], lawPlaceIds: Iterable
     return findWithin(Infinity);
   }
 
+  function createLabeler(viewpoint: Viewpoint): (place: Place) => PlaceMatch {
+    const { labelPlace } = createPlaceMatcher({ ...viewpoint, layers: [] }, specialLawPlaceIds);
+    return place => labelPlace(place, place.type);
+  }
+
+  /** By name and town, over every layer and distance. Equally good matches come nearest first. */
+  function searchPlaces(text: string, viewpoint: Viewpoint, limit: number): PlaceMatch[] {
+    nameSearch ??= createNameSearch(places, {
+      getNames: place => [place.name],
+      getContext: place => place.town ?? '',
+    });
+    const { origin } = viewpoint;
+    const getSortKey = origin ? (place: Place) => getPlaceDistanceKm(origin, place) : undefined;
+    return nameSearch(text, { limit, getSortKey }).map(createLabeler(viewpoint));
+  }
+
   return {
     places,
     findPlaces,
     findNearest,
+    searchPlaces,
     getPlace: (id: string): Place | undefined => placesById.get(id),
-
-    /** The labels of one place, with no filter. */
-    labelPlace(place: Place, viewpoint: Viewpoint): PlaceMatch {
-      const matcher = createPlaceMatcher({ ...viewpoint, layers: [] }, specialLawPlaceIds);
-      return matcher.labelPlace(place, place.type);
-    },
+    labelPlace: (place: Place, viewpoint: Viewpoint) => createLabeler(viewpoint)(place),
   };
 }

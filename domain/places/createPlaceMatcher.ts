@@ -16,13 +16,14 @@ export function findNearestPlacePoint(origin: Position, place: Place): Position 
 
 /** The rules for a single place. Date limits are computed once, as strings, for all places. */
 export function createPlaceMatcher(
-  { origin, today, layers, species = [], stockedWithinDays, amenity }: Viewpoint & PlaceFilters,
+  query: Viewpoint & PlaceFilters,
   specialLawPlaceIds: ReadonlySet<string>,
 ) {
+  const { origin, today, layers, species = [], stockedWithinDays, amenity } = query;
   const weekStart = addDays(today, -WEEK_DAYS);
   const monthStart = addDays(today, -MONTH_DAYS);
   const earliestDate = stockedWithinDays ? addDays(today, -stockedWithinDays) : '';
-  const hasStockingFilter = species.length > 0 || earliestDate !== '';
+  const hasStockingFilter = query.requiresStocking || species.length > 0 || earliestDate !== '';
   const amenityKey = amenity?.toLowerCase();
 
   const hasHappened = (stocking: Stocking) => stocking.date <= today;

@@ -24,6 +24,8 @@ export interface PlaceFilters {
   species?: readonly string[];
   /** Narrows the stocked layer; must hold for the same stocking as `species`. */
   stockedWithinDays?: number | null;
+  /** Narrows the stocked layer to waters that have had a stocking. */
+  requiresStocking?: boolean;
   amenity?: string | null;
 }
 

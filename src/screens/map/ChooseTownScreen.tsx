@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Town } from '../../../domain/geo/position';
 import { towns } from '../../../region/towns';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { SearchBox } from '../../components/common/SearchBox';
 import { Section } from '../../components/common/Section';
+import { TownList } from '../../components/map/TownList';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/ScreenRegistry';
 import { searchTowns } from '../../services/places/searchTowns';
@@ -40,17 +39,7 @@ export function ChooseTownScreen({ navigation }: RootScreenProps<'ChooseTown'>) 
       />
       {shownTowns.length > 0 ? (
         <Section title={t(isSearching ? 'map.chooseTown.matches' : 'map.chooseTown.largestTowns')}>
-          <RowGroup>
-            {shownTowns.map(town => (
-              <ListRow
-                key={`${town.name}, ${town.county}`}
-                icon="home-city-outline"
-                label={town.name}
-                description={t('map.county', { county: town.county })}
-                onPress={() => selectTown(town)}
-              />
-            ))}
-          </RowGroup>
+          <TownList towns={shownTowns} onSelect={selectTown} />
         </Section>
       ) : (
         <EmptyState

@@ -9,7 +9,7 @@ let townSearch: NameSearch<Town> | undefined;
 export function searchTowns(query: string, limit: number): Town[] {
   townSearch ??= createNameSearch(towns, {
     getNames: town => [town.name],
-    getContext: town => `${town.county} ${region.name} ${region.postalCode}`,
+    getContext: () => `${region.name} ${region.postalCode}`,
   });
   return townSearch(query, { limit, getSortKey: town => -town.population });
 }

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { PlaceMatch } from '../../../domain/places/placeQuery';
+import type { MapInsets, MapPin } from '../../../map/protocol';
+import { MapCanvas } from '../mapCanvas/MapCanvas';
+import { useMapChoices } from './useMapChoices';
+import type { MapResults } from './useMapResults';
+import { useOpenPlace } from './useOpenPlace';
+
+interface ResultMapProps {
+  results: MapResults;
+  selectedPlaceId: string | null;
+  insets: Partial<MapInsets>;
+  /** A covered map stays mounted, so that it returns at once and at the same view. */
+  isCovered: boolean;
+}
+
+function convertToPin({ place, layer, freshness, hasSpecialLaw }: PlaceMatch): MapPin {
+  const { id, name, lat, lng, geometry } = place;
+  return { id, type: layer, name, lat, lng, geometry, freshness, hasSpecialLaw };
+}
+
+export function ResultMap({ results, selectedPlaceId, insets, isCovered }: ResultMapProps) {
+  const { matches, origin, area } = results;
+  const { radiusKm } = useMapChoices().choices;
+  const openPlace = useOpenPlace();
+  const pins = useMemo(() => matches.map(convertToPin), [matches]);
+  return (
+    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+      <MapCanvas
+        ref={area.mapRef}
+        pins={pins}
+        selectedPinId={selectedPlaceId}
+        userFix={origin?.source === 'device' ? origin : null}
+        ring={area.center && { center: area.center, radiusKm }}
+        frame={area.frame}
+        insets={insets}
+        onPinPress={openPlace}
+        onMapPress={() => Keyboard.dismiss()}
+        onViewChange={area.recordViewChange}
+      />
+    </View>
+  );
+}
