@@ -62,7 +62,6 @@ export interface MapText {
   /** Follows the count in a cluster's accessible name. */
   places: string;
   kilometers: string;
-  miles: string;
   specialLaw: string;
   freshness: Record<Freshness, string>;
 }

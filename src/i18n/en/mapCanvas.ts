@@ -9,7 +9,6 @@ export const mapCanvas = {
     credit: '© OpenStreetMap contributors',
     places: 'places',
     kilometers: 'km',
-    miles: 'mi',
     specialLaw: 'Special law',
     freshness: {
       week: 'Stocked this week',

@@ -1,0 +1,115 @@
+import {
+  createPattern,
+  exp,
+  LineSymbolizer,
+  PolygonSymbolizer,
+  type PaintRule,
+} from 'protomaps-leaflet';
+import { MAX_ZOOM, type TileLayerName } from '../../tileFormat';
+import { palette } from '../palette';
+import { waterSymbolizer } from './symbolizers';
+
+type Rule = PaintRule & { dataLayer: TileLayerName };
+type Width = (zoom: number) => number;
+
+const STATE_VIEW_ZOOM = 6;
+
+/** A width in pixels that grows from the view of the whole state to the highest zoom. */
+function scaleWidth(stateViewWidth: number, maxZoomWidth: number): Width {
+  return exp(1.25, [
+    [STATE_VIEW_ZOOM, stateViewWidth],
+    [MAX_ZOOM, maxZoomWidth],
+  ]);
+}
+
+interface LineStyle {
+  color: string;
+  width: Width;
+  /** Selects features by their `kind` property. */
+  kind?: string;
+  dash?: number[];
+  minzoom?: number;
+}
+
+function createLineRule(dataLayer: TileLayerName, { kind, minzoom, ...style }: LineStyle): Rule {
+  return {
+    dataLayer,
+    minzoom,
+    filter: kind ? (_zoom, { props }) => props.kind === kind : undefined,
+    symbolizer: new LineSymbolizer({ ...style, lineCap: 'round', lineJoin: 'round' }),
+  };
+}
+
+const roadStyles = [
+  { kind: 'local', color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.1, 2.6) },
+  { kind: 'state', color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.4, 4) },
+  { kind: 'us', color: palette.highway, casing: palette.highwayCasing, width: scaleWidth(0.6, 5) },
+  {
+    kind: 'interstate',
+    color: palette.interstate,
+    casing: palette.interstateCasing,
+    width: scaleWidth(1.2, 6),
+  },
+];
+const getCasingWidth = scaleWidth(0.7, 2);
+
+const marshPattern = createPattern(16, 16, (_canvas, context) => {
+  context.fillStyle = palette.wetlandSymbol;
+  context.fillRect(1, 3, 5, 1);
+  context.fillRect(9, 11, 5, 1);
+});
+
+/** In painting order. The sea covers the offshore part of the state's border. */
+export const paintRules: Rule[] = [
+  {
+    dataLayer: 'publicLand',
+    symbolizer: new PolygonSymbolizer({
+      fill: palette.publicLand,
+      stroke: palette.publicLandEdge,
+      width: scaleWidth(0.2, 1),
+      opacity: 0.8,
+    }),
+  },
+  { dataLayer: 'wetlands', symbolizer: new PolygonSymbolizer({ fill: palette.wetland }) },
+  {
+    dataLayer: 'wetlands',
+    minzoom: 10,
+    symbolizer: new PolygonSymbolizer({ pattern: marshPattern }),
+  },
+  createLineRule('countyLines', {
+    color: palette.countyLine,
+    width: scaleWidth(0.6, 1.3),
+    dash: [6, 3, 1, 3],
+  }),
+  { dataLayer: 'outside', symbolizer: new PolygonSymbolizer({ fill: palette.outside }) },
+  createLineRule('outside', { color: palette.borderBand, width: scaleWidth(3, 9) }),
+  createLineRule('rivers', { kind: 'stream', color: palette.river, width: scaleWidth(0.2, 1.8) }),
+  createLineRule('rivers', {
+    kind: 'river',
+    color: palette.shoreline,
+    width: scaleWidth(0.5, 6.5),
+  }),
+  createLineRule('rivers', {
+    kind: 'river',
+    color: palette.water,
+    width: scaleWidth(0, 4.5),
+    minzoom: 9,
+  }),
+  { dataLayer: 'lakes', symbolizer: waterSymbolizer },
+  createLineRule('outside', { color: palette.border, width: scaleWidth(0.9, 1.5) }),
+  { dataLayer: 'sea', symbolizer: waterSymbolizer },
+  createLineRule('roads', {
+    kind: 'ferry',
+    color: palette.shoreline,
+    width: scaleWidth(0.8, 1.5),
+    dash: [4, 5],
+  }),
+  ...roadStyles.map(({ kind, casing, width }) =>
+    createLineRule('roads', {
+      kind,
+      color: casing,
+      width: zoom => width(zoom) + getCasingWidth(zoom),
+    }),
+  ),
+  ...roadStyles.map(({ kind, color, width }) => createLineRule('roads', { kind, color, width })),
+];

@@ -1,0 +1,62 @@
+import type * as L from 'leaflet';
+import { PmtilesSource, TileCache, View, type PreparedTile } from 'protomaps-leaflet';
+import {
+  DATA_TILE_SIZE,
+  DATA_ZOOM_OFFSET,
+  getTileKey,
+  MAX_DATA_ZOOM,
+  TILE_CALLBACK,
+} from '../../tileFormat';
+
+const receivedTiles = new Map<string, string>();
+Object.assign(window, {
+  [TILE_CALLBACK]: (key: string, base64: string) => receivedTiles.set(key, base64),
+});
+
+function decodeBase64(base64: string): ArrayBuffer {
+  const text = atob(base64);
+  const bytes = new Uint8Array(text.length);
+  for (let index = 0; index < text.length; index++) bytes[index] = text.charCodeAt(index);
+  return bytes.buffer;
+}
+
+/** `fetch` fails on file://, but a classic script loads. A missing tile resolves to undefined. */
+function loadTile(z: number, x: number, y: number): Promise<{ data: ArrayBuffer } | undefined> {
+  const key = getTileKey({ z, x, y });
+  return new Promise(resolve => {
+    const script = document.createElement('script');
+    script.src = `tiles/${key}.js`;
+    script.onload = script.onerror = () => {
+      const base64 = receivedTiles.get(key);
+      receivedTiles.delete(key);
+      script.remove();
+      resolve(base64 ? { data: decodeBase64(base64) } : undefined);
+    };
+    document.head.append(script);
+  });
+}
+
+// PmtilesSource calls only `getZxy` on its archive.
+const archive = { getZxy: loadTile } as PmtilesSource['p'];
+
+export const tileView = new View(
+  new TileCache(new PmtilesSource(archive, true), DATA_TILE_SIZE),
+  MAX_DATA_ZOOM,
+  DATA_ZOOM_OFFSET,
+);
+
+/** A vertex of `data` is at `origin + vertex * scale`, in map pixels at the current zoom. */
+export type VisibleTile = Pick<PreparedTile, 'data' | 'origin' | 'scale'>;
+
+export async function loadVisibleTiles(map: L.Map): Promise<VisibleTile[]> {
+  const tileZoom = Math.round(map.getZoom());
+  const zoomScale = map.getZoomScale(map.getZoom(), tileZoom);
+  const { x: minX, y: minY } = map.project(map.getBounds().getNorthWest(), tileZoom);
+  const { x: maxX, y: maxY } = map.project(map.getBounds().getSouthEast(), tileZoom);
+  const tiles = await tileView.getBbox(tileZoom, { minX, minY, maxX, maxY });
+  return tiles.map(({ data, origin, scale }) => ({
+    data,
+    origin: origin.mult(zoomScale),
+    scale: scale * zoomScale,
+  }));
+}

@@ -1,0 +1,39 @@
+import type { LabelKind } from '../../tileFormat';
+
+export type LabelStyleName = LabelKind | 'pin';
+
+export interface LabelStyle {
+  /** A CSS `font` value. Colors and symbols are in labels.css. */
+  font: string;
+  /** Beside a dot or pin, on or near the anchor, exactly on it, or alongside a line. */
+  placement: 'beside' | 'near' | 'on' | 'alongside';
+  /** The gaps to try between the anchor's symbol and the text, in pixels. */
+  gaps?: number[];
+  /** The least distance to any other label, in pixels. */
+  margin: number;
+  /** Spaced capitals, with this many pixels between letters. */
+  tracking?: number;
+  maxZoom?: number;
+}
+
+const SANS = '-apple-system, Roboto, "Noto Sans", sans-serif';
+const SERIF = 'Georgia, "Noto Serif", serif';
+
+const shieldStyle = { font: `700 12px ${SANS}`, placement: 'on' } as const;
+
+export const labelStyles: Record<LabelStyleName, LabelStyle> = {
+  pin: { font: `700 12px ${SANS}`, placement: 'beside', gaps: [3], margin: 3 },
+  city: { font: `700 15px ${SANS}`, placement: 'beside', gaps: [3, 10, 18, 26], margin: 6 },
+  town: { font: `600 13px ${SANS}`, placement: 'beside', gaps: [2, 10], margin: 8 },
+  village: { font: `400 12px ${SANS}`, placement: 'beside', gaps: [1, 9], margin: 12 },
+  summit: { font: `italic 400 12px ${SANS}`, placement: 'beside', gaps: [3], margin: 16 },
+  sea: { font: `italic 400 14px ${SERIF}`, placement: 'near', margin: 6 },
+  lake: { font: `italic 400 12px ${SERIF}`, placement: 'near', margin: 8 },
+  river: { font: `italic 400 12px ${SERIF}`, placement: 'alongside', margin: 6 },
+  park: { font: `italic 400 12px ${SANS}`, placement: 'near', margin: 12 },
+  territory: { font: `400 12px ${SANS}`, placement: 'near', margin: 4, tracking: 2, maxZoom: 9 },
+  county: { font: `400 12px ${SANS}`, placement: 'near', margin: 8, tracking: 2, maxZoom: 9.25 },
+  interstate: { ...shieldStyle, margin: 8 },
+  us: { ...shieldStyle, margin: 14 },
+  state: { ...shieldStyle, margin: 20 },
+};

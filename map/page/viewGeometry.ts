@@ -1,0 +1,70 @@
+import * as L from 'leaflet';
+import type { CameraMessage, MapBounds, MapInsets, MapView } from '../protocol';
+import { MAX_ZOOM, MIN_ZOOM } from '../tileFormat';
+
+/** Defined by `buildPage`. */
+declare const REGION_BOUNDS: MapBounds;
+
+const FIT_PADDING_PIXELS = 12;
+/** A frame around a single place still shows its surroundings. */
+const MAX_FIT_ZOOM = MAX_ZOOM - 1;
+
+function toLatLngBounds({ south, west, north, east }: MapBounds): L.LatLngBounds {
+  return L.latLngBounds([south, west], [north, east]);
+}
+
+function clampNumber(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(max, value));
+}
+
+/** From the center of the container to the center of the area inside `insets`. */
+function getInsetOffset({ top, right, bottom, left }: MapInsets): L.Point {
+  return L.point((left - right) / 2, (top - bottom) / 2);
+}
+
+export function getView(map: L.Map, insets: MapInsets): MapView {
+  const { lat, lng } = map.unproject(map.project(map.getCenter()).add(getInsetOffset(insets)));
+  return { center: { lat, lng }, zoom: map.getZoom() };
+}
+
+/** The center to give Leaflet so that `view` is centered inside `insets`. */
+export function getContainerCenter(map: L.Map, view: MapView, insets: MapInsets): L.LatLng {
+  const point = map.project(view.center, view.zoom).subtract(getInsetOffset(insets));
+  return map.unproject(point, view.zoom);
+}
+
+export function resolveView(map: L.Map, target: CameraMessage, insets: MapInsets): MapView {
+  if (target.type === 'center') {
+    // Leaflet has no zoom until its first view is set.
+    const zoom = target.zoom ?? map.getZoom() ?? MAX_FIT_ZOOM;
+    return { center: target.center, zoom: clampNumber(zoom, MIN_ZOOM, MAX_ZOOM) };
+  }
+  const bounds = toLatLngBounds(target.bounds ?? REGION_BOUNDS);
+  const box = L.bounds(
+    map.project(bounds.getNorthWest(), 0),
+    map.project(bounds.getSouthEast(), 0),
+  );
+  const width = map.getSize().x - insets.left - insets.right - 2 * FIT_PADDING_PIXELS;
+  const height = map.getSize().y - insets.top - insets.bottom - 2 * FIT_PADDING_PIXELS;
+  const scale = Math.min(
+    Math.max(1, width) / box.getSize().x,
+    Math.max(1, height) / box.getSize().y,
+  );
+  const zoomSnap = map.options.zoomSnap ?? 1;
+  const zoom = Math.floor(Math.log2(scale) / zoomSnap) * zoomSnap;
+  return {
+    center: map.unproject(box.getCenter(), 0),
+    zoom: clampNumber(zoom, MIN_ZOOM, MAX_FIT_ZOOM),
+  };
+}
+
+/** The Leaflet `maxBounds` that keep the center of the area inside `insets` within the region. */
+export function getPanLimits(map: L.Map, insets: MapInsets): L.LatLngBounds {
+  const bounds = toLatLngBounds(REGION_BOUNDS);
+  const halfSize = map.getSize().divideBy(2);
+  const offset = getInsetOffset(insets);
+  return L.latLngBounds(
+    map.unproject(map.project(bounds.getNorthWest()).subtract(offset).subtract(halfSize)),
+    map.unproject(map.project(bounds.getSouthEast()).subtract(offset).add(halfSize)),
+  );
+}
