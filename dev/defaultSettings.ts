@@ -7,5 +7,6 @@ export const defaultSettings = {
   PAYMENT_PAGE_URL: 'https://pay.example/checkout',
   PAYMENT_NOTICE_SECRET: 'whsec_cGluZXdhdGVyLXRlc3Qtbm90aWNlLXNlY3JldC0wMDAx',
   LICENSE_SIGNING_KEY: 'MC4CAQAwBQYDK2VwBCIEIHBpbmV3YXRlci10ZXN0LXNpZ25pbmcta2V5LTAwMDAx',
+  RATE_LIMIT_PER_MINUTE: '100000000',
   LOG_LEVEL: 'error',
 };

@@ -26,13 +26,15 @@ export async function startBackend(
     noticeUrl: `${server.listeningOrigin}/payments/notice`,
     secret: settings.PAYMENT_NOTICE_SECRET,
   }));
-  const settings = parseSettings({
-    ...defaultSettings,
-    PORT: '0',
-    SMTP_URL: mailCatcher.url,
-    PAYMENT_PAGE_URL: cashier.paymentPageUrl,
-    ...environment,
-  });
+  const settings = parseSettings(
+    {
+      ...defaultSettings,
+      PORT: '0',
+      SMTP_URL: mailCatcher.url,
+      PAYMENT_PAGE_URL: cashier.paymentPageUrl,
+    },
+    environment,
+  );
   const db = connectDatabase(settings.DATABASE_URL);
   const context: ServerContext = { db, settings, getCurrentTime };
   const server = await createServer(context);

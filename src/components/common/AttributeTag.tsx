@@ -6,12 +6,22 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** A lasting property, such as an amenity or a special law. */
-export function AttributeTag({ label, icon, tone = 'positive' }: BadgeProps) {
+export function AttributeTag({
+  label,
+  icon,
+  tone = 'positive',
+  maxFontSizeMultiplier,
+}: BadgeProps) {
   const toneStyle = { borderColor: colors[tone], backgroundColor: applyOpacity(colors[tone], 0.1) };
   return (
     <Row gap={4} style={[styles.tag, toneStyle]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="badge" color={tone} style={styles.label}>
+      <Text
+        variant="badge"
+        color={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

@@ -8,13 +8,19 @@ export interface BadgeProps {
   icon?: IconName;
   /** With a tone the badge shows a status; without one, a plain fact. */
   tone?: Tone;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({ label, icon, tone }: BadgeProps) {
+export function Badge({ label, icon, tone, maxFontSizeMultiplier }: BadgeProps) {
   return (
     <View style={[styles.badge, tone && { backgroundColor: applyOpacity(colors[tone], 0.19) }]}>
       {icon && <Icon name={icon} size={14} color={tone ?? 'heading'} />}
-      <Text variant="badge" color={tone ? 'text' : 'heading'} style={styles.label}>
+      <Text
+        variant="badge"
+        color={tone ? 'text' : 'heading'}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

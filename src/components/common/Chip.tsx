@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, floatingShadow, radii, sizes } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   icon?: IconName;
+  leading?: ReactNode;
   accessibilityLabel?: string;
   /** Casts a shadow, for use over the map. */
   isFloating?: boolean;
@@ -23,6 +25,7 @@ export function Chip({
   role = 'radio',
   isSelected = false,
   icon,
+  leading,
   accessibilityLabel,
   isFloating,
 }: ChipProps) {
@@ -36,6 +39,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected, isFloating && floatingShadow]}>
+        {leading}
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text
           variant="label"

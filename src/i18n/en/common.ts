@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Pinewater',
   tabs: { Home: 'Home', Map: 'Map', Wallet: 'Wallet', Laws: 'Laws', Account: 'Account' },
+  notificationChannel: 'Reminders and updates',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
