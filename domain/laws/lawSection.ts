@@ -15,3 +15,7 @@ export const lawSectionSchema = z.object({
 });
 
 export type LawSection = z.infer<typeof lawSectionSchema>;
+
+export function isSpecialLaw(section: LawSection): boolean {
+  return section.placeIds.length > 0;
+}

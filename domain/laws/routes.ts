@@ -6,7 +6,7 @@ export const lawRoutes = {
   listLaws: {
     method: 'GET',
     path: '/laws',
-    summary: 'List every law section',
+    summary: 'List every law section with an ETag: general law first, then by activity and title',
     access: 'public',
     response: z.array(lawSectionSchema),
   },
