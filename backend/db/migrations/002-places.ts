@@ -14,6 +14,13 @@ create table places (
   updated_at timestamptz not null
 );
 
+create table place_sources (
+  place_id text primary key references places on delete cascade,
+  codes text[] not null,
+  towns text[] not null,
+  listed_type text
+);
+
 create table stockings (
   id integer generated always as identity primary key,
   place_id text not null references places on delete cascade,

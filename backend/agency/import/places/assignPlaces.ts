@@ -1,0 +1,122 @@
+import { getDistanceKm } from '../../../../domain/geo/distance';
+import type { Position } from '../../../../domain/geo/position';
+import type { PlaceType } from '../../../../domain/places/place';
+import { towns as regionTowns } from '../../../../region/towns';
+import { groupBy } from '../collections';
+import { createSlug, toMatchKey } from '../names/matchKey';
+import { hasTown, PlaceIndex } from './PlaceIndex';
+import { describePlace, isFlowingWater, isWaterType, selectComparable, type PlaceRecord } from './PlaceRecord';
+
+/** Allows for a position that one file rounds to four decimals. */
+const SAME_POSITION_KM = 0.015;
+/** A file's positions for one name and town are release points on one water within this radius. */
+const SAME_WATER_KM = 2;
+
+/** A name at a position, with all that the file's rows for it say. */
+export interface Site {
+  name: string;
+  position: Position;
+  /** Sorted, so that a new place's id does not depend on the order of rows. */
+  towns: string[];
+  codes: string[];
+  county: string | null;
+}
+
+export interface Assignment<SiteType> {
+  site: SiteType;
+  place: PlaceRecord;
+  /** False for a further release point on a water that another site already stands for. */
+  isPrimary: boolean;
+}
+
+const regionTownsByKey = groupBy(regionTowns, town => toMatchKey(town.name));
+
+function findCounty(town: string | null): string | null {
+  const matches = regionTownsByKey.get(toMatchKey(town ?? ''));
+  return matches?.length === 1 ? matches[0].county : null;
+}
+
+function createPlace(site: Site, type: PlaceType, usedIds: Set<string>): PlaceRecord {
+  const { name, position, towns, codes } = site;
+  const town = towns[0] ?? null;
+  const slug = createSlug(describePlace({ name, town }));
+  let id = slug;
+  for (let suffix = 2; usedIds.has(id); suffix++) id = `${slug}-${suffix}`;
+  usedIds.add(id);
+  const county = site.county ?? findCounty(town);
+  const details = { geometry: null, hours: null, phone: null, amenities: [] };
+  return { id, type, name, town, county, ...position, ...details, towns, codes, listedType: null };
+}
+
+function isInSameTown(place: PlaceRecord, site: Site): boolean {
+  return site.towns.some(town => hasTown(place, town));
+}
+
+/** Places that `site` may stand for although its position differs, nearest first. */
+function findCandidates(index: PlaceIndex, site: Site, isWater: boolean): PlaceRecord[] {
+  const getDistance = (place: PlaceRecord) => getDistanceKm(place, site.position);
+  const sharesLocality = (place: PlaceRecord) => {
+    if (place.towns.length > 0 && site.towns.length > 0) return isInSameTown(place, site);
+    // Dozens of waters share a name, so without a town only a nearby one is the same water.
+    return !isWater || getDistance(place) <= SAME_WATER_KM;
+  };
+  const codeMatches = site.codes
+    .flatMap(code => index.findByCode(code))
+    .filter(place => !isFlowingWater(place) || sharesLocality(place));
+  const nameMatches = index
+    .findByName(site.name)
+    .filter(place => sharesLocality(place) && (site.codes.length === 0 || place.codes.length === 0));
+  const candidates = codeMatches.length > 0 ? codeMatches : nameMatches;
+  return candidates.sort((a, b) => getDistance(a) - getDistance(b));
+}
+
+/**
+ * Finds each site's place: by name and position, else by code, else by name and town. A site that
+ * matches none gets a new place, which is appended to `places`.
+ */
+export function assignPlaces<SiteType extends Site>(
+  places: PlaceRecord[],
+  sites: SiteType[],
+  type: PlaceType,
+): Assignment<SiteType>[] {
+  const isWater = isWaterType(type);
+  const index = new PlaceIndex(selectComparable(places, type));
+  const usedIds = new Set(places.map(place => place.id));
+  const primarySites = new Map<PlaceRecord, Site>();
+  const assignments: Assignment<SiteType>[] = [];
+
+  function assignSite(site: SiteType, place: PlaceRecord): void {
+    const isPrimary = !primarySites.has(place);
+    if (isPrimary) primarySites.set(place, site);
+    assignments.push({ site, place, isPrimary });
+  }
+
+  // Unmoved places are claimed first, so that a new namesake cannot take their ids.
+  const remainingSites: SiteType[] = [];
+  for (const site of sites) {
+    const unmovedPlace = index
+      .findByName(site.name)
+      .find(
+        place => !primarySites.has(place) && getDistanceKm(place, site.position) <= SAME_POSITION_KM,
+      );
+    if (unmovedPlace) assignSite(site, unmovedPlace);
+    else remainingSites.push(site);
+  }
+
+  for (const site of remainingSites) {
+    let place = findCandidates(index, site, isWater).find(candidate => {
+      const primarySite = primarySites.get(candidate);
+      if (!primarySite) return true;
+      const sharesCode = site.codes.some(code => primarySite.codes.includes(code));
+      const isNearby = getDistanceKm(primarySite.position, site.position) <= SAME_WATER_KM;
+      return isWater && (sharesCode || isNearby);
+    });
+    if (!place) {
+      place = createPlace(site, type, usedIds);
+      places.push(place);
+      index.addPlace(place);
+    }
+    assignSite(site, place);
+  }
+  return assignments;
+}

@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import type { CalendarDate } from '../../../../domain/dates/calendarDate';
+import { formatNumber } from '../../../../domain/format/formatNumber';
+import type { Database } from '../../../db/database';
+import { toAnyOf } from '../bulkQueries';
+import { splitIntoChunks } from '../collections';
+import type { ImportJob } from '../ImportJob';
+import type { NewStocking, StockingDifference, StoredStocking } from './compareStockings';
+
+const ROWS_PER_STATEMENT = 20_000;
+
+export interface DateSpan {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+export function loadStockings(db: Database, { from, to }: DateSpan): Promise<StoredStocking[]> {
+  return db
+    .selectFrom('stockings')
+    .selectAll()
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('id')
+    .execute();
+}
+
+export async function deleteStockings(db: Database, stockings: StoredStocking[]): Promise<void> {
+  const ids = stockings.map(stocking => stocking.id);
+  await db.deleteFrom('stockings').where('id', '=', toAnyOf(ids)).execute();
+}
+
+export async function updateStockings(db: Database, changes: StockingDifference['changed']) {
+  await sql`
+    update stockings set count = corrected.count, size_inches = corrected.size_inches
+    from unnest(
+      ${changes.map(({ stored }) => stored.id)}::integer[],
+      ${changes.map(({ stocking }) => stocking.count)}::integer[],
+      ${changes.map(({ stocking }) => stocking.sizeInches)}::double precision[]
+    ) as corrected (id, count, size_inches)
+    where stockings.id = corrected.id
+  `.execute(db);
+}
+
+export async function insertStockings({ db, options }: ImportJob, stockings: NewStocking[]) {
+  for (const [index, chunk] of splitIntoChunks(stockings, ROWS_PER_STATEMENT).entries()) {
+    if (index > 0) {
+      const savedCount = formatNumber(index * ROWS_PER_STATEMENT);
+      options.onProgress?.(`Saved ${savedCount} of ${formatNumber(stockings.length)} stockings`);
+    }
+    await sql`
+      insert into stockings (place_id, species, count, size_inches, date)
+      select * from unnest(
+        ${chunk.map(stocking => stocking.placeId)}::text[],
+        ${chunk.map(stocking => stocking.species)}::text[],
+        ${chunk.map(stocking => stocking.count)}::integer[],
+        ${chunk.map(stocking => stocking.sizeInches)}::double precision[],
+        ${chunk.map(stocking => stocking.date)}::date[]
+      )
+    `.execute(db);
+  }
+}
+
+/** Sets `updatedAt` on the waters of `stockings`. */
+export async function touchWaters({ db, getCurrentTime }: ImportJob, stockings: NewStocking[]) {
+  const placeIds = [...new Set(stockings.map(stocking => stocking.placeId))];
+  await db
+    .updateTable('places')
+    .set({ updatedAt: getCurrentTime().toISOString() })
+    .where('id', '=', toAnyOf(placeIds))
+    .execute();
+}

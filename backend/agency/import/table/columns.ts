@@ -1,0 +1,111 @@
+import { AgencyError } from '../../AgencyError';
+import { toMatchKey } from '../names/matchKey';
+import type { SheetRecord } from './Sheet';
+
+export interface Column {
+  /** The documented header, then its usual spellings. */
+  headers: [string, ...string[]];
+  /** Vaguer spellings, which count only when the file has none of `headers`. */
+  fallbackHeaders?: string[];
+  isRequired?: boolean;
+}
+
+export type Columns<Field extends string> = Record<Field, Column>;
+
+export function listColumns<Field extends string>(columns: Columns<Field>) {
+  return Object.entries(columns) as [Field, Column][];
+}
+
+/** The field's name in `--column`, such as `valid-from`. */
+export function getOptionName(column: Column): string {
+  return column.headers[0].toLowerCase().replaceAll(' ', '-');
+}
+
+/** Makes each `--column field=Header` that field's only spelling, and no other field's. */
+export function applyColumnOverrides<Field extends string>(
+  columns: Columns<Field>,
+  headersByOptionName: Record<string, string>,
+): ColumnMatcher<Field>[] {
+  const overrides = new Map<Field, string>();
+  for (const [optionName, header] of Object.entries(headersByOptionName)) {
+    const match = listColumns(columns).find(([field, column]) =>
+      [field, ...column.headers].map(toMatchKey).includes(toMatchKey(optionName)),
+    );
+    if (!match) {
+      const optionNames = Object.values<Column>(columns).map(getOptionName).join(', ');
+      throw new AgencyError(`--column knows no field "${optionName}". Use one of: ${optionNames}.`);
+    }
+    overrides.set(match[0], header);
+  }
+
+  const overriddenKeys = [...overrides.values()].map(toHeaderKey);
+  const toFreeKeys = (headers: string[] = []) =>
+    headers.map(toHeaderKey).filter(key => !overriddenKeys.includes(key));
+
+  return listColumns(columns).map(([field, column]) => {
+    const override = overrides.get(field);
+    const isOverridden = override !== undefined;
+    return {
+      field,
+      optionName: getOptionName(column),
+      expectedHeader: override || column.headers[0],
+      isRequired: Boolean(override || column.isRequired),
+      keys: isOverridden ? [toHeaderKey(override)].filter(Boolean) : toFreeKeys(column.headers),
+      fallbackKeys: isOverridden ? [] : toFreeKeys(column.fallbackHeaders),
+    };
+  });
+}
+
+export interface ColumnMatcher<Field extends string> {
+  field: Field;
+  optionName: string;
+  expectedHeader: string;
+  isRequired: boolean;
+  keys: string[];
+  fallbackKeys: string[];
+}
+
+/** A header of punctuation alone, such as "#", is its own key. */
+function toHeaderKey(header: string): string {
+  return toMatchKey(header) || header.trim();
+}
+
+function findIndexes({ keys, fallbackKeys }: ColumnMatcher<string>, headerKeys: string[]) {
+  const selectIndexes = (acceptedKeys: string[]) =>
+    headerKeys.flatMap((key, index) => (acceptedKeys.includes(key) ? [index] : []));
+  const tiers = [keys, ...fallbackKeys.map(key => [key])].map(selectIndexes);
+  return tiers.find(indexes => indexes.length > 0) ?? [];
+}
+
+export function findPresentColumns<Field extends string>(
+  matchers: ColumnMatcher<Field>[],
+  headers: string[],
+): ColumnMatcher<Field>[] {
+  const headerKeys = headers.map(toHeaderKey);
+  return matchers.filter(matcher => findIndexes(matcher, headerKeys).length > 0);
+}
+
+/** Two columns may match one field only when they agree in every record. */
+export function mapColumnIndexes<Field extends string>(
+  matchers: ColumnMatcher<Field>[],
+  headers: string[],
+  records: SheetRecord[],
+): Map<Field, number> {
+  const headerKeys = headers.map(toHeaderKey);
+  const indexesByField = new Map<Field, number>();
+  for (const matcher of matchers) {
+    const [index, ...otherIndexes] = findIndexes(matcher, headerKeys);
+    if (index === undefined) continue;
+    const conflictingIndex = otherIndexes.find(otherIndex =>
+      records.some(({ cells }) => cells[otherIndex] !== cells[index]),
+    );
+    if (conflictingIndex !== undefined) {
+      throw new AgencyError(
+        `Columns "${headers[index]}" and "${headers[conflictingIndex]}" could both be the ${matcher.optionName}. ` +
+          `Rename one, or choose with --column ${matcher.optionName}="HEADER".`,
+      );
+    }
+    indexesByField.set(matcher.field, index);
+  }
+  return indexesByField;
+}
