@@ -29,8 +29,13 @@ export function describeFile(summary: ImportSummary, isVerbose: boolean): string
   const lines = [`Read ${formatCount(rowCount, 'row')}. Columns used: ${usedHeaders.join(', ')}.`];
   if (ignoredHeaders.length > 0) lines.push(`Columns left out: ${ignoredHeaders.join(', ')}.`);
   for (const [reason, rowNumbers] of skippedRows) {
-    const listed = truncateList(rowNumbers.map(String), isVerbose ? Infinity : MAX_LISTED_ROW_NUMBERS);
-    lines.push(`Skipped ${formatCount(rowNumbers.length, 'row')} (${reason}): ${listed.join(', ')}.`);
+    const listed = truncateList(
+      rowNumbers.map(String),
+      isVerbose ? Infinity : MAX_LISTED_ROW_NUMBERS,
+    );
+    lines.push(
+      `Skipped ${formatCount(rowNumbers.length, 'row')} (${reason}): ${listed.join(', ')}.`,
+    );
   }
   return [...lines, ...notes];
 }

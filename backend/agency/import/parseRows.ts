@@ -64,7 +64,10 @@ export function parseRows<Field extends string, Value>(
 
   if (errors.length > 0) {
     const qualifier = errors.length === MAX_ERROR_COUNT ? 'at least ' : '';
-    throw new AgencyError(`The file has ${qualifier}${formatCount(errors.length, 'error')}.`, errors);
+    throw new AgencyError(
+      `The file has ${qualifier}${formatCount(errors.length, 'error')}.`,
+      errors,
+    );
   }
   if (values.length === 0) throw new AgencyError('The file has no rows to publish.');
   return values;
@@ -86,6 +89,9 @@ export function parseUniqueRows<Field extends string, Value extends { id: string
       return value;
     }
     if (isDeepStrictEqual(firstRow.value, value)) return new SkippedRow('repeats an earlier row');
-    throw row.createError(`row ${firstRow.rowNumber} has the same one, with other values`, keyField);
+    throw row.createError(
+      `row ${firstRow.rowNumber} has the same one, with other values`,
+      keyField,
+    );
   });
 }

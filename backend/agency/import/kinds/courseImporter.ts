@@ -12,7 +12,12 @@ export const courseImporter: Importer<CourseField> = {
     const now = job.getCurrentTime().toISOString();
     const parseCourseRow = await loadCourseRowParser(job);
     // Locked, so that no seat is taken between the capacity check and the commit.
-    const storedCourses = await db.selectFrom('courses').selectAll().orderBy('id').forUpdate().execute();
+    const storedCourses = await db
+      .selectFrom('courses')
+      .selectAll()
+      .orderBy('id')
+      .forUpdate()
+      .execute();
     const storedById = new Map(storedCourses.map(course => [course.id, course]));
 
     const fileRecords = parseUniqueRows(job, 'code', row => {
@@ -21,7 +26,10 @@ export const courseImporter: Importer<CourseField> = {
       if (stored && course.capacity < stored.seatsTaken) {
         throw row.createError(`${stored.seatsTaken} seats are already taken`, 'capacity');
       }
-      if (stored?.cancelledAt) job.summary.notes.push(`${course.id} was cancelled, and stays so. To offer it again, give it a new code.`);
+      if (stored?.cancelledAt)
+        job.summary.notes.push(
+          `${course.id} was cancelled, and stays so. To offer it again, give it a new code.`,
+        );
       return course;
     });
 
@@ -33,6 +41,10 @@ export const courseImporter: Importer<CourseField> = {
       isRemovable: ({ id, start }) => start > now && !storedById.get(id)?.cancelledAt,
     });
     await upsertRecords(db, 'courses', 'id', recordsToSave);
-    await db.updateTable('courses').set({ cancelledAt: now }).where('id', '=', toAnyOf(idsToRemove)).execute();
+    await db
+      .updateTable('courses')
+      .set({ cancelledAt: now })
+      .where('id', '=', toAnyOf(idsToRemove))
+      .execute();
   },
 };

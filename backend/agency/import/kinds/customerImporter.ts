@@ -9,7 +9,11 @@ import { parseCode, parseLine, parseProperName } from '../values/parseText';
 import { ValueError } from '../values/ValueError';
 
 const columns = {
-  id: { headers: ['Customer ID', 'Customer Number', 'Customer No.', 'MOSES ID'], fallbackHeaders: ['ID'], isRequired: true },
+  id: {
+    headers: ['Customer ID', 'Customer Number', 'Customer No.', 'MOSES ID'],
+    fallbackHeaders: ['ID'],
+    isRequired: true,
+  },
   surname: { headers: ['Surname', 'Last Name', 'Family Name'], isRequired: true },
   dob: { headers: ['Birth Date', 'Date of Birth', 'DOB'], isRequired: true },
   email: { headers: ['Email', 'Email Address'] },

@@ -16,7 +16,11 @@ const LINKS_PER_STATEMENT = 5000;
 const columns = {
   activity: { headers: ['Activity'], fallbackHeaders: ['Category'], isRequired: true },
   title: { headers: ['Title', 'Heading'], fallbackHeaders: ['Section', 'Name'], isRequired: true },
-  body: { headers: ['Body', 'Text', 'Rule Text'], fallbackHeaders: ['Rule', 'Law', 'Regulation'], isRequired: true },
+  body: {
+    headers: ['Body', 'Text', 'Rule Text'],
+    fallbackHeaders: ['Rule', 'Law', 'Regulation'],
+    isRequired: true,
+  },
   seasonYear: { headers: ['Season Year'], fallbackHeaders: ['Year', 'Season'], isRequired: true },
   placeIds: { headers: ['Places', 'Place IDs', 'Place', 'Waters'] },
 } satisfies Columns<string>;
@@ -43,10 +47,17 @@ async function loadSections(db: Database): Promise<LawSection[]> {
 }
 
 async function saveSections(db: Database, sections: LawSection[]): Promise<void> {
-  await upsertRecords(db, 'lawSections', 'id', sections.map(({ placeIds, ...section }) => section));
+  await upsertRecords(
+    db,
+    'lawSections',
+    'id',
+    sections.map(({ placeIds, ...section }) => section),
+  );
   const sectionIds = sections.map(section => section.id);
   await db.deleteFrom('lawSectionPlaces').where('lawSectionId', '=', toAnyOf(sectionIds)).execute();
-  const links = sections.flatMap(({ id, placeIds }) => placeIds.map(placeId => ({ lawSectionId: id, placeId })));
+  const links = sections.flatMap(({ id, placeIds }) =>
+    placeIds.map(placeId => ({ lawSectionId: id, placeId })),
+  );
   for (const chunk of splitIntoChunks(links, LINKS_PER_STATEMENT)) {
     await db.insertInto('lawSectionPlaces').values(chunk).execute();
   }

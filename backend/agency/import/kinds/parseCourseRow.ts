@@ -9,14 +9,28 @@ import type { Columns } from '../table/columns';
 import type { Row } from '../table/Row';
 import { createDateParser, parseTime } from '../values/parseDate';
 import { createIntegerParser } from '../values/parseNumber';
-import { createChoiceParser, parseLine, parseParagraphs, parseProperName, parseTown } from '../values/parseText';
+import {
+  createChoiceParser,
+  parseLine,
+  parseParagraphs,
+  parseProperName,
+  parseTown,
+} from '../values/parseText';
 
 const { town, latitude, longitude } = locationColumns;
 
 export const courseColumns = {
-  code: { headers: ['Code', 'Course Code', 'Course ID'], fallbackHeaders: ['ID'], isRequired: true },
+  code: {
+    headers: ['Code', 'Course Code', 'Course ID'],
+    fallbackHeaders: ['ID'],
+    isRequired: true,
+  },
   type: { headers: ['Type', 'Course Type'], fallbackHeaders: ['Kind'], isRequired: true },
-  title: { headers: ['Title', 'Course Title', 'Course Name'], fallbackHeaders: ['Name', 'Course'], isRequired: true },
+  title: {
+    headers: ['Title', 'Course Title', 'Course Name'],
+    fallbackHeaders: ['Name', 'Course'],
+    isRequired: true,
+  },
   date: { headers: ['Date', 'Start Date'], fallbackHeaders: ['Start'], isRequired: true },
   capacity: { headers: ['Capacity'], fallbackHeaders: ['Seats'], isRequired: true },
   time: { headers: ['Time', 'Start Time'] },
@@ -55,7 +69,12 @@ export async function loadCourseRowParser({ db, dateOptions }: ImportJob<CourseF
     if (!venueName) throw row.createError('one of the two is required', 'place', 'venue');
     const position = readPosition(row);
     if (!position) throw row.createError('a venue needs a position', 'latitude', 'longitude');
-    return { placeId: null, venueName, venueTown: row.readRequired('town', parseTown), ...position };
+    return {
+      placeId: null,
+      venueName,
+      venueTown: row.readRequired('town', parseTown),
+      ...position,
+    };
   }
 
   return (row: Row<CourseField>) => {

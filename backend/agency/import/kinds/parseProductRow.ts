@@ -4,23 +4,47 @@ import { createSlug } from '../names/matchKey';
 import type { Columns } from '../table/columns';
 import type { Row } from '../table/Row';
 import { createIntegerParser, parsePriceInCents } from '../values/parseNumber';
-import { createChoiceParser, parseCode, parseLine, parseList, parseParagraphs } from '../values/parseText';
+import {
+  createChoiceParser,
+  parseCode,
+  parseLine,
+  parseList,
+  parseParagraphs,
+} from '../values/parseText';
 import type { ValueParser } from '../values/ValueError';
 import { activityAliases } from './lawImporter';
 
 export const productColumns = {
   code: { headers: ['Code', 'Product Code', 'SKU'], isRequired: true },
-  name: { headers: ['Name', 'Product Name'], fallbackHeaders: ['Product', 'Title'], isRequired: true },
+  name: {
+    headers: ['Name', 'Product Name'],
+    fallbackHeaders: ['Product', 'Title'],
+    isRequired: true,
+  },
   kind: { headers: ['Kind'], fallbackHeaders: ['Product Type', 'Type'], isRequired: true },
   activity: { headers: ['Activity'], fallbackHeaders: ['Category'], isRequired: true },
-  price: { headers: ['Price', 'Price (dollars)', 'Price (USD)'], fallbackHeaders: ['Fee', 'Cost'], isRequired: true },
-  validFrom: { headers: ['Valid From', 'Start Date'], fallbackHeaders: ['From', 'Start'], isRequired: true },
-  validTo: { headers: ['Valid To', 'Valid Through', 'Valid Until', 'End Date'], fallbackHeaders: ['To', 'End', 'Expires'], isRequired: true },
+  price: {
+    headers: ['Price', 'Price (dollars)', 'Price (USD)'],
+    fallbackHeaders: ['Fee', 'Cost'],
+    isRequired: true,
+  },
+  validFrom: {
+    headers: ['Valid From', 'Start Date'],
+    fallbackHeaders: ['From', 'Start'],
+    isRequired: true,
+  },
+  validTo: {
+    headers: ['Valid To', 'Valid Through', 'Valid Until', 'End Date'],
+    fallbackHeaders: ['To', 'End', 'Expires'],
+    isRequired: true,
+  },
   description: { headers: ['Description'] },
   residency: { headers: ['Residency'] },
   minAge: { headers: ['Min Age', 'Minimum Age'] },
   maxAge: { headers: ['Max Age', 'Maximum Age'] },
-  requiredLicenseCodes: { headers: ['Requires', 'Required License', 'Required Licenses', 'Required License Codes'] },
+  requiredLicenseCodes: {
+    headers: ['Requires', 'Required License', 'Required Licenses', 'Required License Codes'],
+  },
   species: { headers: ['Species'] },
   harvestLimit: { headers: ['Harvest Limit', 'Bag Limit'] },
   vehicleType: { headers: ['Vehicle Type'] },
@@ -29,8 +53,15 @@ export const productColumns = {
 
 export type ProductField = keyof typeof productColumns;
 
-const parseKind = createChoiceParser<Product['kind']>({ license: ['licence'], permit: [], registration: [] });
-const parseActivity = createChoiceParser<Product['activity']>({ ...activityAliases, combination: ['combo'] });
+const parseKind = createChoiceParser<Product['kind']>({
+  license: ['licence'],
+  permit: [],
+  registration: [],
+});
+const parseActivity = createChoiceParser<Product['activity']>({
+  ...activityAliases,
+  combination: ['combo'],
+});
 const parseResidency = createChoiceParser<Product['residency']>({
   resident: ['res', 'R'],
   nonresident: ['nonres', 'NR'],
@@ -51,12 +82,16 @@ function parseGameSpecies(text: string): string {
   return /^(wild )?turkeys?$/.test(species) ? TURKEY_SPECIES : species;
 }
 
-export function parseProductRow(row: Row<ProductField>, parseDate: ValueParser<CalendarDate>): Product {
+export function parseProductRow(
+  row: Row<ProductField>,
+  parseDate: ValueParser<CalendarDate>,
+): Product {
   const code = row.readRequired('code', parseCode);
   const kind = row.readRequired('kind', parseKind);
   const validFrom = row.readRequired('validFrom', parseDate);
   const validTo = row.readRequired('validTo', parseDate);
-  if (validTo < validFrom) throw row.createError('it ends before it starts', 'validFrom', 'validTo');
+  if (validTo < validFrom)
+    throw row.createError('it ends before it starts', 'validFrom', 'validTo');
   const minAge = row.readOptional('minAge', parseAge) ?? 0;
   const maxAge = row.readOptional('maxAge', parseAge);
   if (maxAge !== null && maxAge < minAge) {
@@ -77,7 +112,8 @@ export function parseProductRow(row: Row<ProductField>, parseDate: ValueParser<C
     activity: row.readRequired('activity', parseActivity),
     price: row.readRequired('price', parsePriceInCents),
     residency: row.readOptional('residency', parseResidency) ?? 'any',
-    requiredLicenseCodes: kind === 'permit' ? row.readRequired('requiredLicenseCodes', parseCodes) : [],
+    requiredLicenseCodes:
+      kind === 'permit' ? row.readRequired('requiredLicenseCodes', parseCodes) : [],
     species: row.readOptional('species', parseGameSpecies),
     harvestLimit: row.readOptional('harvestLimit', parseHarvestLimit),
     vehicleType: isRegistration ? row.readRequired('vehicleType', parseVehicleType) : null,

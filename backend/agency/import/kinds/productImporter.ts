@@ -15,7 +15,10 @@ interface Requirement {
 function assertLicensesExist(requirements: Requirement[], licenseCodes: Set<string>): void {
   const errors = requirements
     .filter(({ licenseCode }) => !licenseCodes.has(licenseCode))
-    .map(({ row, licenseCode }) => row.createError(`no license has the code ${licenseCode}`, 'requiredLicenseCodes').message);
+    .map(
+      ({ row, licenseCode }) =>
+        row.createError(`no license has the code ${licenseCode}`, 'requiredLicenseCodes').message,
+    );
   if (errors.length > 0) throw new AgencyError('A permit requires an unknown license.', errors);
 }
 
@@ -25,7 +28,9 @@ export const productImporter: Importer<ProductField> = {
   async importTable(job) {
     const parseDate = createDateParser(job.dateOptions);
     const storedRecords = await job.db.selectFrom('products').selectAll().execute();
-    const storedIds = new Map(storedRecords.map(({ code, validFrom, id }) => [`${code} ${validFrom}`, id]));
+    const storedIds = new Map(
+      storedRecords.map(({ code, validFrom, id }) => [`${code} ${validFrom}`, id]),
+    );
     const requirements: Requirement[] = [];
 
     const fileRecords = parseUniqueRows(job, 'code', row => {
@@ -45,6 +50,10 @@ export const productImporter: Importer<ProductField> = {
       isRemovable: product => product.isOnSale,
     });
     await upsertRecords(job.db, 'products', 'id', recordsToSave);
-    await job.db.updateTable('products').set({ isOnSale: false }).where('id', '=', toAnyOf(idsToRemove)).execute();
+    await job.db
+      .updateTable('products')
+      .set({ isOnSale: false })
+      .where('id', '=', toAnyOf(idsToRemove))
+      .execute();
   },
 };

@@ -10,8 +10,16 @@ import { parseBoolean, parseCommaList, parseLine, parseParagraphs } from '../val
 import { ValueError, type ValueParser } from '../values/ValueError';
 
 const columns = {
-  code: { headers: ['Code', 'Project Code', 'Project ID'], fallbackHeaders: ['ID'], isRequired: true },
-  title: { headers: ['Title', 'Project Title', 'Project Name'], fallbackHeaders: ['Name', 'Project'], isRequired: true },
+  code: {
+    headers: ['Code', 'Project Code', 'Project ID'],
+    fallbackHeaders: ['ID'],
+    isRequired: true,
+  },
+  title: {
+    headers: ['Title', 'Project Title', 'Project Name'],
+    fallbackHeaders: ['Name', 'Project'],
+    isRequired: true,
+  },
   description: { headers: ['Description'] },
   taxonIds: { headers: ['Taxa', 'Taxon IDs', 'Species'] },
   active: { headers: ['Active', 'Is Active'] },
@@ -20,8 +28,13 @@ const columns = {
 /** The parser reads a list of taxon ids, scientific names or common names. */
 async function loadTaxaParser(db: Database): Promise<ValueParser<number[]>> {
   const idsByKey = new Map<string, number[]>();
-  for (const { id, scientificName, commonName } of await db.selectFrom('taxa').selectAll().execute()) {
-    const keys = new Set([String(id), scientificName, commonName ?? scientificName].map(toMatchKey));
+  for (const { id, scientificName, commonName } of await db
+    .selectFrom('taxa')
+    .selectAll()
+    .execute()) {
+    const keys = new Set(
+      [String(id), scientificName, commonName ?? scientificName].map(toMatchKey),
+    );
     for (const key of keys) addToGroup(idsByKey, key, id);
   }
 
@@ -31,7 +44,9 @@ async function loadTaxaParser(db: Database): Promise<ValueParser<number[]>> {
       throw new ValueError(`names "${reference}", which is not among the imported taxa`);
     }
     if (ids.length > 1) {
-      throw new ValueError(`names "${reference}", which several taxa share; use one id: ${ids.join(', ')}`);
+      throw new ValueError(
+        `names "${reference}", which several taxa share; use one id: ${ids.join(', ')}`,
+      );
     }
     return ids[0];
   }
@@ -62,6 +77,10 @@ export const projectImporter: Importer<keyof typeof columns> = {
     });
     await upsertRecords(db, 'projects', 'id', recordsToSave);
     // Closed rather than deleted, because observations refer to them.
-    await db.updateTable('projects').set({ active: false }).where('id', '=', toAnyOf(idsToRemove)).execute();
+    await db
+      .updateTable('projects')
+      .set({ active: false })
+      .where('id', '=', toAnyOf(idsToRemove))
+      .execute();
   },
 };

@@ -10,8 +10,16 @@ import { parseLine } from '../values/parseText';
 const MAX_TAXON_ID = 2 ** 31 - 1;
 
 const columns = {
-  id: { headers: ['Taxon ID'], fallbackHeaders: ['Taxon Key', 'GBIF ID', 'TSN', 'ID'], isRequired: true },
-  scientificName: { headers: ['Scientific Name', 'Latin Name'], fallbackHeaders: ['Canonical Name'], isRequired: true },
+  id: {
+    headers: ['Taxon ID'],
+    fallbackHeaders: ['Taxon Key', 'GBIF ID', 'TSN', 'ID'],
+    isRequired: true,
+  },
+  scientificName: {
+    headers: ['Scientific Name', 'Latin Name'],
+    fallbackHeaders: ['Canonical Name'],
+    isRequired: true,
+  },
   commonName: { headers: ['Common Name', 'Vernacular Name', 'English Name'] },
   rank: { headers: ['Rank', 'Taxon Rank'] },
   status: { headers: ['Taxonomic Status'] },
@@ -28,7 +36,8 @@ export const taxonImporter: Importer<keyof typeof columns> = {
       const rank = row.readOptional('rank', toMatchKey) ?? 'species';
       if (rank !== 'species') return new SkippedRow('not a species');
       const status = row.readOptional('status', toMatchKey) ?? 'accepted';
-      if (status !== 'accepted' && status !== 'valid') return new SkippedRow('not an accepted name');
+      if (status !== 'accepted' && status !== 'valid')
+        return new SkippedRow('not an accepted name');
       return {
         id: row.readRequired('id', parseTaxonId),
         scientificName: row.readRequired('scientificName', parseLine),
@@ -36,7 +45,11 @@ export const taxonImporter: Importer<keyof typeof columns> = {
       };
     });
 
-    const projects = await db.selectFrom('projects').select('taxonIds').where('active', '=', true).execute();
+    const projects = await db
+      .selectFrom('projects')
+      .select('taxonIds')
+      .where('active', '=', true)
+      .execute();
     const idsInUse = new Set(projects.flatMap(project => project.taxonIds));
     const { recordsToSave, idsToRemove } = compareRecords(job, {
       noun: 'species',

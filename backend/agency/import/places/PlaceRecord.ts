@@ -15,7 +15,9 @@ export function isFlowingWater({ type, name }: PlaceRecord): boolean {
 
 /** The places that a file of `type` may name. Both water types count: one water is one place. */
 export function selectComparable(places: PlaceRecord[], type: PlaceType): PlaceRecord[] {
-  return places.filter(place => (isWaterType(type) ? isWaterType(place.type) : place.type === type));
+  return places.filter(place =>
+    isWaterType(type) ? isWaterType(place.type) : place.type === type,
+  );
 }
 
 export function describePlace({ name, town }: Pick<Place, 'name' | 'town'>): string {

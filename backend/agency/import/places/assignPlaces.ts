@@ -5,7 +5,13 @@ import { towns as regionTowns } from '../../../../region/towns';
 import { groupBy } from '../collections';
 import { createSlug, toMatchKey } from '../names/matchKey';
 import { hasTown, PlaceIndex } from './PlaceIndex';
-import { describePlace, isFlowingWater, isWaterType, selectComparable, type PlaceRecord } from './PlaceRecord';
+import {
+  describePlace,
+  isFlowingWater,
+  isWaterType,
+  selectComparable,
+  type PlaceRecord,
+} from './PlaceRecord';
 
 /** Allows for a position that one file rounds to four decimals. */
 const SAME_POSITION_KM = 0.015;
@@ -65,7 +71,9 @@ function findCandidates(index: PlaceIndex, site: Site, isWater: boolean): PlaceR
     .filter(place => !isFlowingWater(place) || sharesLocality(place));
   const nameMatches = index
     .findByName(site.name)
-    .filter(place => sharesLocality(place) && (site.codes.length === 0 || place.codes.length === 0));
+    .filter(
+      place => sharesLocality(place) && (site.codes.length === 0 || place.codes.length === 0),
+    );
   const candidates = codeMatches.length > 0 ? codeMatches : nameMatches;
   return candidates.sort((a, b) => getDistance(a) - getDistance(b));
 }
@@ -97,7 +105,8 @@ export function assignPlaces<SiteType extends Site>(
     const unmovedPlace = index
       .findByName(site.name)
       .find(
-        place => !primarySites.has(place) && getDistanceKm(place, site.position) <= SAME_POSITION_KM,
+        place =>
+          !primarySites.has(place) && getDistanceKm(place, site.position) <= SAME_POSITION_KM,
       );
     if (unmovedPlace) assignSite(site, unmovedPlace);
     else remainingSites.push(site);

@@ -14,7 +14,9 @@ function findByName(index: PlaceIndex, name: string): PlaceRecord[] {
  * The parser reads a place's id, its code, "Name, Town", or a name that only one place has.
  * It returns one place, or every reach of a river that shares the code.
  */
-export async function loadPlaceParser(db: Database): Promise<ValueParser<NonEmptyArray<PlaceRecord>>> {
+export async function loadPlaceParser(
+  db: Database,
+): Promise<ValueParser<NonEmptyArray<PlaceRecord>>> {
   const places = await loadPlaceRecords(db);
   const placesById = new Map(places.map(place => [place.id, place]));
   const index = new PlaceIndex(places);

@@ -21,35 +21,65 @@ import { isWaterType } from './PlaceRecord';
 export const placeColumns = {
   name: {
     headers: ['Name', 'Place Name', 'Site Name', 'Business Name', 'Unit Name', 'WMA Name'],
-    fallbackHeaders: ['Unit Nm', 'GNIS Name', 'Business', 'Store', 'Station', 'Station Name', 'Dealer', 'Place', 'Site'],
+    fallbackHeaders: [
+      'Unit Nm',
+      'GNIS Name',
+      'Business',
+      'Store',
+      'Station',
+      'Station Name',
+      'Dealer',
+      'Place',
+      'Site',
+    ],
   },
   ...locationColumns,
-  hours: { headers: ['Hours', 'Opening Hours', 'Open Hours', 'Business Hours', 'Hours of Operation'] },
+  hours: {
+    headers: ['Hours', 'Opening Hours', 'Open Hours', 'Business Hours', 'Hours of Operation'],
+  },
   phone: { headers: ['Phone', 'Phone Number', 'Telephone', 'Tel'] },
   amenities: { headers: ['Amenities'], fallbackHeaders: ['Facilities', 'Services', 'Activities'] },
-  code: { headers: ['Code', 'Place Code', 'Site Code', 'Water Code', 'WATCODE'], fallbackHeaders: ['MIDAS'] },
-  water: { headers: ['Water', 'Water Body', 'Water Name', 'Water Body Name'], fallbackHeaders: ['Lake', 'Lake Name'] },
+  code: {
+    headers: ['Code', 'Place Code', 'Site Code', 'Water Code', 'WATCODE'],
+    fallbackHeaders: ['MIDAS'],
+  },
+  water: {
+    headers: ['Water', 'Water Body', 'Water Name', 'Water Body Name'],
+    fallbackHeaders: ['Lake', 'Lake Name'],
+  },
 } satisfies Columns<string>;
 
 export type PlaceField = keyof typeof placeColumns | keyof typeof launchColumns;
 export type PlaceRow = ReturnType<ReturnType<typeof createPlaceRowParser>>;
 
-const knownAmenitiesByKey = new Map(Object.values(knownAmenities).map(name => [toMatchKey(name), name]));
+const knownAmenitiesByKey = new Map(
+  Object.values(knownAmenities).map(name => [toMatchKey(name), name]),
+);
 
 function parseAmenities(text: string): string[] {
   return parseCommaList(text).map(name => knownAmenitiesByKey.get(toMatchKey(name)) ?? name);
 }
 
-function readFeatureLocation(row: Row<PlaceField>): { position: Position; geometry: Geometry | null } {
+function readFeatureLocation(row: Row<PlaceField>): {
+  position: Position;
+  geometry: Geometry | null;
+} {
   const { data: shape } = featureGeometrySchema.safeParse(row.record.geometry);
   if (!shape) throw row.createError('its geometry is not one valid point, line or area');
 
   const isPoint = shape.type === 'Point' || shape.type === 'MultiPoint';
-  const vertices = shape.type === 'Point' ? [shape.coordinates] : isPoint ? shape.coordinates : getPaths(shape).flat();
+  const vertices =
+    shape.type === 'Point'
+      ? [shape.coordinates]
+      : isPoint
+        ? shape.coordinates
+        : getPaths(shape).flat();
   if (vertices.some(vertex => vertex.some(degrees => Math.abs(degrees) > 180))) {
     throw row.createError('its coordinates are not degrees; export the layer in WGS 84');
   }
-  const position = isPoint ? toPosition(shape.type === 'Point' ? shape.coordinates : shape.coordinates[0]) : findPin(shape);
+  const position = isPoint
+    ? toPosition(shape.type === 'Point' ? shape.coordinates : shape.coordinates[0])
+    : findPin(shape);
   const error = findPositionError(position);
   if (error) throw row.createError(error);
   return { position, geometry: isPoint ? null : shape };
@@ -75,7 +105,9 @@ export function createPlaceRowParser(type: PlaceType) {
       hours: row.readOptional('hours', parseLine),
       phone: row.readOptional('phone', parseLine),
       amenities: [...(launch?.amenities ?? []), ...listedAmenities],
-      ...(row.record.geometry ? readFeatureLocation(row) : { position: readPosition(row), geometry: null }),
+      ...(row.record.geometry
+        ? readFeatureLocation(row)
+        : { position: readPosition(row), geometry: null }),
     };
   };
 }

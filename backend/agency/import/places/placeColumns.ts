@@ -8,10 +8,19 @@ import type { Row } from '../table/Row';
 import { parseCoordinate } from '../values/parseCoordinate';
 
 export const locationColumns = {
-  town: { headers: ['Town', 'City', 'City/Town', 'Town/City', 'Town Name', 'Municipality', 'MCD'], fallbackHeaders: ['Township'] },
+  town: {
+    headers: ['Town', 'City', 'City/Town', 'Town/City', 'Town Name', 'Municipality', 'MCD'],
+    fallbackHeaders: ['Township'],
+  },
   county: { headers: ['County', 'County Name'] },
-  latitude: { headers: ['Latitude', 'Lat', 'Lat DD', 'Decimal Latitude'], fallbackHeaders: ['Y Coord', 'Y Coordinate', 'Point Y', 'Y'] },
-  longitude: { headers: ['Longitude', 'Lng', 'Lon', 'Long', 'Lon DD', 'Long DD', 'Decimal Longitude'], fallbackHeaders: ['X Coord', 'X Coordinate', 'Point X', 'X'] },
+  latitude: {
+    headers: ['Latitude', 'Lat', 'Lat DD', 'Decimal Latitude'],
+    fallbackHeaders: ['Y Coord', 'Y Coordinate', 'Point Y', 'Y'],
+  },
+  longitude: {
+    headers: ['Longitude', 'Lng', 'Lon', 'Long', 'Lon DD', 'Long DD', 'Decimal Longitude'],
+    fallbackHeaders: ['X Coord', 'X Coordinate', 'Point X', 'X'],
+  },
 } satisfies Columns<string>;
 
 export function isInState(position: Position): boolean {

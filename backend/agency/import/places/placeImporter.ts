@@ -10,7 +10,12 @@ import { parseRows } from '../parseRows';
 import { assignPlaces, type Assignment } from './assignPlaces';
 import { findPin, mergeGeometries } from './geometry';
 import { matchPlace } from './matchPlace';
-import { createPlaceRowParser, placeColumns, type PlaceField, type PlaceRow } from './parsePlaceRow';
+import {
+  createPlaceRowParser,
+  placeColumns,
+  type PlaceField,
+  type PlaceRow,
+} from './parsePlaceRow';
 import { hasTown, PlaceIndex } from './PlaceIndex';
 import { isWaterType, loadPlaceRecords, selectComparable, type PlaceRecord } from './PlaceRecord';
 import { loadPlaceIds, prunePlaces } from './prunePlaces';
@@ -27,7 +32,8 @@ type PlaceSite = ReturnType<typeof mergeRows>;
 /** The known water of this name on which the row's shape lies, preferring one in the row's town. */
 function findOutlinedWater(index: PlaceIndex, { name, town, geometry }: PlaceRow) {
   if (!geometry) return undefined;
-  const getOffsetKm = (place: PlaceRecord) => getDistanceKm(place, findNearestPoint(place, geometry));
+  const getOffsetKm = (place: PlaceRecord) =>
+    getDistanceKm(place, findNearestPoint(place, geometry));
   const waters = index
     .findByName(name)
     .filter(place => isWaterType(place.type) && getOffsetKm(place) <= MAX_PIN_OFFSET_KM)
@@ -58,7 +64,8 @@ function getSiteKey(type: PlaceType, row: LocatedRow): string {
 function mergeRows(rows: NonEmptyArray<LocatedRow>) {
   const [{ name, position, isKnownPin }] = rows;
   const geometry = mergeGeometries(rows.flatMap(row => row.geometry ?? []));
-  const findValue = (key: 'county' | 'hours' | 'phone') => rows.find(row => row[key])?.[key] ?? null;
+  const findValue = (key: 'county' | 'hours' | 'phone') =>
+    rows.find(row => row[key])?.[key] ?? null;
   return {
     name,
     geometry,
@@ -72,7 +79,11 @@ function mergeRows(rows: NonEmptyArray<LocatedRow>) {
   };
 }
 
-function applyAssignment(job: ImportJob<PlaceField>, type: PlaceType, assignment: Assignment<PlaceSite>): void {
+function applyAssignment(
+  job: ImportJob<PlaceField>,
+  type: PlaceType,
+  assignment: Assignment<PlaceSite>,
+): void {
   const { site, place, isPrimary } = assignment;
   const hasColumn = (field: PlaceField) => job.table.columnIndexes.has(field);
   addAliases(place, site);
@@ -92,20 +103,30 @@ function applyAssignment(job: ImportJob<PlaceField>, type: PlaceType, assignment
 }
 
 /** Returns `places` without the unlisted ones. A water that has stockings always stays. */
-async function removeUnlisted(job: ImportJob, places: PlaceRecord[], unlistedPlaces: PlaceRecord[]) {
+async function removeUnlisted(
+  job: ImportJob,
+  places: PlaceRecord[],
+  unlistedPlaces: PlaceRecord[],
+) {
   const stockedIds = await loadPlaceIds(job.db, 'stockings');
   for (const place of unlistedPlaces) place.listedType = null;
-  return prunePlaces(job.db, places, new Set(unlistedPlaces.filter(({ id }) => !stockedIds.has(id))));
+  return prunePlaces(
+    job.db,
+    places,
+    new Set(unlistedPlaces.filter(({ id }) => !stockedIds.has(id))),
+  );
 }
 
 export const placeImporter: Importer<PlaceField> = {
   columns: { ...placeColumns, ...launchColumns },
 
-  getColumns: ({ placeType }) => (placeType === 'water_access' ? placeImporter.columns : placeColumns),
+  getColumns: ({ placeType }) =>
+    placeType === 'water_access' ? placeImporter.columns : placeColumns,
 
   async importTable(job) {
     const { placeType: type, mode } = job.options;
-    if (!type) throw new AgencyError(`Say which places these are with --type: ${placeTypes.join(', ')}.`);
+    if (!type)
+      throw new AgencyError(`Say which places these are with --type: ${placeTypes.join(', ')}.`);
 
     const storedPlaces = await loadPlaceRecords(job.db);
     let places = storedPlaces.map(place => ({ ...place }));
@@ -119,12 +140,15 @@ export const placeImporter: Importer<PlaceField> = {
 
     const listedPlaces = new Set(assignments.map(({ place }) => place));
     const unlistedPlaces = places.filter(
-      place => !listedPlaces.has(place) && (isWaterType(type) ? place.listedType : place.type) === type,
+      place =>
+        !listedPlaces.has(place) && (isWaterType(type) ? place.listedType : place.type) === type,
     );
     if (mode === 'replace') {
       places = await removeUnlisted(job, places, unlistedPlaces);
     } else if (unlistedPlaces.length > 0) {
-      job.summary.notes.push(`Kept ${formatCount(unlistedPlaces.length, 'place')} that the file lacks (--replace would not).`);
+      job.summary.notes.push(
+        `Kept ${formatCount(unlistedPlaces.length, 'place')} that the file lacks (--replace would not).`,
+      );
     }
     const savedIds = await savePlaces(job, storedPlaces, places);
     job.summary.unchangedCount = [...listedPlaces].filter(({ id }) => !savedIds.has(id)).length;

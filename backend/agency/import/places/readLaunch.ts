@@ -38,9 +38,11 @@ function readFacility(row: LaunchRow, field: 'toilets' | 'floats', label: string
 
 /** A launch without a name is named for its water, as in "Long Pond Boat Launch". */
 export function readLaunch(row: LaunchRow): { name: string; amenities: string[] } {
-  const { nameSuffix, amenity } = launchTypes[row.readOptional('launchType', parseLaunchType) ?? 'other'];
+  const { nameSuffix, amenity } =
+    launchTypes[row.readOptional('launchType', parseLaunchType) ?? 'other'];
   const waterName = row.readOptional('water', parseWaterName);
-  const name = row.readOptional('name', parseProperName) ?? (waterName && `${waterName} ${nameSuffix}`);
+  const name =
+    row.readOptional('name', parseProperName) ?? (waterName && `${waterName} ${nameSuffix}`);
   if (!name) throw row.createError('a launch needs its name or its water', 'name', 'water');
 
   const amenities = [

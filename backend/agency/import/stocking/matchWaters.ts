@@ -50,8 +50,12 @@ export function matchWaters(places: PlaceRecord[], stockingRows: StockingRow[]) 
     stockingRows.filter(row => !row.position),
     ({ name, town, county, code }) => `${name}\n${town}\n${county}\n${code}`,
   );
-  for (const rows of rowsByReference.values()) {
-    const match = matchPlace(index, rows[0]);
+  // Every match is made before any code is added, so that the order of rows does not matter.
+  const matches = [...rowsByReference.values()].map(rows => ({
+    rows,
+    match: matchPlace(index, rows[0]),
+  }));
+  for (const { rows, match } of matches) {
     if (typeof match === 'string') {
       unmatchedWaters.push({ rows, reason: match });
     } else {

@@ -22,7 +22,16 @@ import type { ValueParser } from '../values/ValueError';
 /** Planned and requested counts are deliberately not among the spellings. */
 export const stockingColumns = {
   date: {
-    headers: ['Date', 'Date Stocked', 'Stocking Date', 'Stock Date', 'Stocked Date', 'Stocked On', 'Delivery Date', 'Release Date'],
+    headers: [
+      'Date',
+      'Date Stocked',
+      'Stocking Date',
+      'Stock Date',
+      'Stocked Date',
+      'Stocked On',
+      'Delivery Date',
+      'Release Date',
+    ],
     isRequired: true,
   },
   water: {
@@ -30,14 +39,41 @@ export const stockingColumns = {
     fallbackHeaders: ['Lake/Pond', 'Lake', 'Lake Name', 'Pond', 'Name'],
     isRequired: true,
   },
-  species: { headers: ['Species', 'Species Name', 'Fish Species'], fallbackHeaders: ['SPP', 'Species Code'], isRequired: true },
+  species: {
+    headers: ['Species', 'Species Name', 'Fish Species'],
+    fallbackHeaders: ['SPP', 'Species Code'],
+    isRequired: true,
+  },
   count: {
-    headers: ['Count', 'Qty', 'Quantity', '# Stocked', 'Number Stocked', 'No. Stocked', 'Qty Stocked', 'Quantity Stocked', 'Qty Delivered', 'Quantity Delivered', 'Fish Count', 'Number of Fish', 'No. of Fish', '# of Fish'],
+    headers: [
+      'Count',
+      'Qty',
+      'Quantity',
+      '# Stocked',
+      'Number Stocked',
+      'No. Stocked',
+      'Qty Stocked',
+      'Quantity Stocked',
+      'Qty Delivered',
+      'Quantity Delivered',
+      'Fish Count',
+      'Number of Fish',
+      'No. of Fish',
+      '# of Fish',
+    ],
     fallbackHeaders: ['Number'],
     isRequired: true,
   },
   size: {
-    headers: ['Size', 'Size (in)', 'Size (inch)', 'Size (inches)', 'Inches', 'Length (in)', 'Length (inches)'],
+    headers: [
+      'Size',
+      'Size (in)',
+      'Size (inch)',
+      'Size (inches)',
+      'Inches',
+      'Length (in)',
+      'Length (inches)',
+    ],
     fallbackHeaders: ['Length', 'Avg Length', 'Average Length', 'Avg Size'],
   },
   ...locationColumns,

@@ -49,16 +49,27 @@ async function findDifference(
   zeroCountDates: CalendarDate[],
   places: PlaceRecord[],
 ): Promise<StockingDifference> {
-  const spanDates = [options.dateSpan?.from ?? [], options.dateSpan?.to ?? [], zeroCountDates].flat();
+  const spanDates = [
+    options.dateSpan?.from ?? [],
+    options.dateSpan?.to ?? [],
+    zeroCountDates,
+  ].flat();
   const dates = [...new Set([...spanDates, ...stockings.map(({ date }) => date)])].sort();
   const [from, to] = [dates[0], dates.at(-1)];
   if (!from || !to || stockings.length === 0) return { added: [], changed: [], removed: [] };
 
-  const storedInYears = await loadStockings(db, { from: `${getYear(from)}-01-01`, to: `${getYear(to)}-12-31` });
+  const storedInYears = await loadStockings(db, {
+    from: `${getYear(from)}-01-01`,
+    to: `${getYear(to)}-12-31`,
+  });
   const storedInSpan = storedInYears.filter(({ date }) => date >= from && date <= to);
   const { added, changed, removed } = compareStockings(stockings, storedInSpan);
   if (options.mode === 'add') {
-    return { added: [...added, ...changed.map(({ stocking }) => stocking)], changed: [], removed: [] };
+    return {
+      added: [...added, ...changed.map(({ stocking }) => stocking)],
+      changed: [],
+      removed: [],
+    };
   }
 
   const missingCount = changed.length + removed.length;
@@ -91,10 +102,17 @@ export const stockingImporter: Importer<StockingField> = {
     const places = storedPlaces.map(place => ({ ...place }));
     const { matchedWaters, unmatchedWaters } = matchWaters(places, rows);
     const hasUnmatchedRows = unmatchedWaters.length > 0;
-    if (hasUnmatchedRows && !options.unmatchedDirectory) throw createUnmatchedError(unmatchedWaters);
+    if (hasUnmatchedRows && !options.unmatchedDirectory)
+      throw createUnmatchedError(unmatchedWaters);
 
     const stockings = matchedWaters.flatMap(({ place, rows: waterRows }) =>
-      waterRows.map(({ date, species, count, sizeInches }) => ({ placeId: place.id, date, species, count, sizeInches })),
+      waterRows.map(({ date, species, count, sizeInches }) => ({
+        placeId: place.id,
+        date,
+        species,
+        count,
+        sizeInches,
+      })),
     );
     const difference = await findDifference(job, stockings, zeroCountDates, places);
     const { added, changed, removed } = difference;
@@ -109,6 +127,7 @@ export const stockingImporter: Importer<StockingField> = {
     await updateStockings(db, changed);
     await insertStockings(job, added);
     await touchWaters(job, [...added, ...changed.map(({ stored }) => stored), ...removed]);
+    summary.unchangedCount = stockings.length - added.length - changed.length;
     summary.changes = [...summary.changes, ...listChanges(difference, places)];
 
     if (hasUnmatchedRows && options.unmatchedDirectory) {

@@ -43,7 +43,9 @@ function splitAtHeader<Field extends string>(sheet: Sheet, matchers: ColumnMatch
     ...sheet,
     headers,
     records: sheet.records.slice(headerIndex + 1),
-    missingColumns: matchers.filter(column => column.isRequired && !presentColumns.includes(column)),
+    missingColumns: matchers.filter(
+      column => column.isRequired && !presentColumns.includes(column),
+    ),
   };
 }
 
