@@ -2,6 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Route } from '../../domain/contract/route';
 import type { StoreLocation } from '../stores/persistence/createPersistence';
+import { parseResponse } from './api/parseResponse';
 import type { CoreServices } from './createCoreServices';
 
 interface ResourceOptions<T> extends Omit<StoreLocation, 'scope'> {
@@ -21,23 +22,38 @@ export function createResource<T>(
   { name, medium, route, staleTimeMs = 0 }: ResourceOptions<T>,
 ) {
   const isPrivate = route.access === 'account';
-  const cache = persistence.createStore<{ data: T; savedAt: string } | null>({
+  const cache = persistence.createStore<{ data: T; savedAt: string; etag?: string } | null>({
     name,
     medium,
     scope: isPrivate ? 'user' : 'device',
     durability: 'bestEffort',
-    schema: z.object({ data: route.response, savedAt: z.string() }).nullable(),
+    schema: z
+      .object({ data: route.response, savedAt: z.string(), etag: z.string().optional() })
+      .nullable(),
     initialValue: null,
   });
+
+  /** On 304 the data keeps its identity, so that indexes derived from it stay valid. */
+  async function download(): Promise<{ data: T; etag?: string }> {
+    await cache.waitUntilLoaded();
+    const cached = cache.getValue();
+    const headers = cached?.etag ? { 'If-None-Match': cached.etag } : undefined;
+    const response = await api.send(route, {}, { headers });
+    if (cached && response.status === 304) return cached;
+    return {
+      data: parseResponse(route, response) as T,
+      etag: response.headers.etag as string | undefined,
+    };
+  }
 
   function getQueryOptions() {
     return queryOptions({
       queryKey: [name, isPrivate ? session.state.getState().user?.id : null],
       staleTime: staleTimeMs,
       async queryFn({ signal }) {
-        const data = (await api.call(route)) as T;
+        const { data, etag } = await download();
         const savedAt = device.getCurrentTime().toISOString();
-        if (!signal.aborted) await cache.update(() => ({ data, savedAt }));
+        if (!signal.aborted) await cache.update(() => ({ data, savedAt, etag }));
         return savedAt;
       },
     });

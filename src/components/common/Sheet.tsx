@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsScreenCovered } from '../../hooks/useIsScreenCovered';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
@@ -21,9 +22,11 @@ export function Sheet({ isVisible, title, onClose, children, footer }: SheetProp
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A modal would otherwise stay on top of the sign-in screen that a 401 opens.
+  const isScreenCovered = useIsScreenCovered();
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && !isScreenCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,9 +1,10 @@
 import type { AxiosResponse, ResponseType } from 'axios';
 import { errorResponseSchema } from '../../../domain/contract/errorResponse';
-import type { Route, RouteInput, RouteResponse } from '../../../domain/contract/route';
+import type { Route, RouteInput } from '../../../domain/contract/route';
 import type { Device } from '../../device/Device';
 import type { Session } from '../../stores/createSession';
 import { ApiError } from './ApiError';
+import { parseResponse } from './parseResponse';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -87,10 +88,7 @@ export function createApiClient(device: Pick<Device, 'http' | 'appVersion'>, ses
 
   /** Calls a route of the contract and checks the reply against its schema. Rejects with `ApiError`. */
   async function call<R extends Route>(route: R, ...[input]: InputArgument<R>) {
-    const { status, data } = await send(route, input as RequestParts | undefined);
-    const result = route.response?.safeParse(data) ?? { success: status === 204, data: undefined };
-    if (!result.success) throw new ApiError('malformed');
-    return result.data as RouteResponse<R>;
+    return parseResponse(route, await send(route, input as RequestParts | undefined));
   }
 
   return { call, send };
