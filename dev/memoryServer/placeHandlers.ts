@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { registerRoute } from '../../backend/http/registerRoute';
+import { sortLawSections } from '../../backend/modules/laws/sortLawSections';
 import { registerPlaceListRoute } from '../../backend/modules/places/routes';
 import { buildPlaceSnapshot } from '../../backend/modules/places/snapshot';
 import type { LawSection } from '../../domain/laws/lawSection';
@@ -11,7 +12,7 @@ export function registerPlaceHandlers(server: FastifyInstance, state: MemoryStat
   const places = new Map<string, Place>();
   const lawSections = new Map<string, LawSection>();
 
-  registerRoute(server, lawRoutes.listLaws, () => [...lawSections.values()]);
+  registerRoute(server, lawRoutes.listLaws, () => sortLawSections([...lawSections.values()]));
   registerPlaceListRoute(server, state, () =>
     buildPlaceSnapshot({
       places: [...places.values()],

@@ -26,28 +26,35 @@ function isInsidePolygon({ lat, lng }: Position, rings: Path[]): boolean {
 export function findNearestPoint(origin: Position, geometry: Geometry): Position {
   if (getPolygons(geometry).some(rings => isInsidePolygon(origin, rings))) return origin;
 
-  const lngScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const { lat, lng } = origin;
+  const lngScale = Math.cos(lat * RADIANS_PER_DEGREE);
   let nearestX = Infinity;
   let nearestY = Infinity;
+  let minSquaredDistance = Infinity;
   for (const path of getPaths(geometry)) {
-    let start: Path[number] | undefined;
-    for (const end of path) {
-      start ??= end;
-      const startX = (start[0] - origin.lng) * lngScale;
-      const startY = start[1] - origin.lat;
-      const deltaX = (end[0] - start[0]) * lngScale;
-      const deltaY = end[1] - start[1];
-      const squaredLength = deltaX * deltaX + deltaY * deltaY;
-      const projection = squaredLength && -(startX * deltaX + startY * deltaY) / squaredLength;
-      const fraction = Math.max(0, Math.min(1, projection));
-      const x = startX + fraction * deltaX;
-      const y = startY + fraction * deltaY;
-      if (x * x + y * y < nearestX * nearestX + nearestY * nearestY) {
+    // NaN fails both comparisons below, so a path's first vertex ends no segment.
+    let startX = NaN;
+    let startY = NaN;
+    for (const vertex of path) {
+      let x = (vertex[0] - lng) * lngScale;
+      let y = vertex[1] - lat;
+      const deltaX = x - startX;
+      const deltaY = y - startY;
+      startX = x;
+      startY = y;
+      // Where the perpendicular from `origin` meets the segment, measured back from its end.
+      const fraction = (x * deltaX + y * deltaY) / (deltaX * deltaX + deltaY * deltaY);
+      if (fraction > 0 && fraction < 1) {
+        x -= fraction * deltaX;
+        y -= fraction * deltaY;
+      }
+      const squaredDistance = x * x + y * y;
+      if (squaredDistance < minSquaredDistance) {
+        minSquaredDistance = squaredDistance;
         nearestX = x;
         nearestY = y;
       }
-      start = end;
     }
   }
-  return { lat: origin.lat + nearestY, lng: origin.lng + nearestX / lngScale };
+  return { lat: lat + nearestY, lng: lng + nearestX / lngScale };
 }

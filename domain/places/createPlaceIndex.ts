@@ -51,8 +51,10 @@ export function createPlaceIndex(places: readonly Place[], lawPlaceIds: Iterable
     for (const place of center ? findCandidates(center, radiusKm) : places) {
       const layer = findLayer(place);
       if (!layer) continue;
-      if (center && getPlaceDistanceKm(center, place) > radiusKm) continue;
-      matches.push(labelPlace(place, layer));
+      const match = labelPlace(place, layer);
+      const centerDistanceKm =
+        center === query.origin ? match.distanceKm : center && getPlaceDistanceKm(center, place);
+      if (centerDistanceKm === null || centerDistanceKm <= radiusKm) matches.push(match);
     }
     return sortMatches(matches, query.sortOrder);
   }

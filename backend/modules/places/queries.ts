@@ -2,15 +2,6 @@ import type { Timestamp } from '../../../domain/dates/timestamp';
 import type { Place } from '../../../domain/places/place';
 import type { Database } from '../../db/database';
 
-/** Changes with every publication, in whatever order concurrent ones commit. */
-export async function getPublicationVersion(db: Database): Promise<string> {
-  const { rowCount, maxId } = await db
-    .selectFrom('publications')
-    .select(({ fn }) => [fn.countAll<number>().as('rowCount'), fn.max('id').as('maxId')])
-    .executeTakeFirstOrThrow();
-  return `${rowCount}:${maxId}`;
-}
-
 export async function findPlacesPublishedAt(db: Database): Promise<Timestamp | undefined> {
   const publication = await db
     .selectFrom('publications')

@@ -1,17 +1,10 @@
-import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-import pLimit from 'p-limit';
 import { createPlaceIndex } from '../../../domain/places/createPlaceIndex';
 import type { Place } from '../../../domain/places/place';
 import type { Timestamp } from '../../../domain/dates/timestamp';
 import type { Database } from '../../db/database';
-import {
-  findPlacesPublishedAt,
-  getPublicationVersion,
-  listLawPlaceIds,
-  listPlaces,
-} from './queries';
+import { buildCachedJson } from '../../http/cachedJson';
+import { createPublicationCache } from '../publications/createPublicationCache';
+import { findPlacesPublishedAt, listLawPlaceIds, listPlaces } from './queries';
 
 interface PublishedPlaces {
   places: Place[];
@@ -26,14 +19,10 @@ export async function buildPlaceSnapshot({ places, lawPlaceIds, publishedAt }: P
   const jsonByPlace = new Map(places.map(place => [place, JSON.stringify(place)]));
   const serializePlaces = (selection: Place[]) =>
     Buffer.from(`[${selection.map(place => jsonByPlace.get(place)).join(',')}]`);
-  const body = serializePlaces(places);
   return {
     index: createPlaceIndex(places, lawPlaceIds),
     serializePlaces,
-    body,
-    gzipBody: await promisify(gzip)(body, { level: 9 }),
-    // Weak, because the plain and the compressed body share it.
-    etag: `W/"${createHash('sha256').update(body).digest('base64url')}"`,
+    wholeState: await buildCachedJson(serializePlaces(places)),
     lastModified: publishedAt && new Date(publishedAt).toUTCString(),
   };
 }
@@ -50,23 +39,6 @@ function readPublishedPlaces(db: Database): Promise<PublishedPlaces> {
     }));
 }
 
-/**
- * Returns a function that resolves to a snapshot holding every publication committed before the
- * call. Calls that arrive during a version check share the next check, never the running one.
- */
 export function createSnapshotReader(db: Database): () => Promise<PlaceSnapshot> {
-  const runExclusively = pLimit(1);
-  let cached: { version: string; snapshot: PlaceSnapshot } | undefined;
-  let queuedCheck: Promise<PlaceSnapshot> | undefined;
-
-  async function checkVersion(): Promise<PlaceSnapshot> {
-    queuedCheck = undefined;
-    const version = await getPublicationVersion(db);
-    if (version !== cached?.version) {
-      cached = { version, snapshot: await buildPlaceSnapshot(await readPublishedPlaces(db)) };
-    }
-    return cached.snapshot;
-  }
-
-  return () => (queuedCheck ??= runExclusively(checkVersion));
+  return createPublicationCache(db, async () => buildPlaceSnapshot(await readPublishedPlaces(db)));
 }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { PlaceMatch } from '../../../domain/places/placeQuery';
-import type { MapInsets, MapPin } from '../../../map/protocol';
+import type { MapInsets } from '../../../map/protocol';
 import { MapCanvas } from '../mapCanvas/MapCanvas';
+import { convertToPin } from './convertToPin';
 import { useMapChoices } from './useMapChoices';
 import type { MapResults } from './useMapResults';
 import { useOpenPlace } from './useOpenPlace';
@@ -13,11 +13,6 @@ interface ResultMapProps {
   insets: Partial<MapInsets>;
   /** A covered map stays mounted, so that it returns at once and at the same view. */
   isCovered: boolean;
-}
-
-function convertToPin({ place, layer, freshness, hasSpecialLaw }: PlaceMatch): MapPin {
-  const { id, name, lat, lng, geometry } = place;
-  return { id, type: layer, name, lat, lng, geometry, freshness, hasSpecialLaw };
 }
 
 export function ResultMap({ results, selectedPlaceId, insets, isCovered }: ResultMapProps) {

@@ -113,10 +113,15 @@ export function createOriginService({ device, persistence }: CoreServices) {
     await townStore.update(() => ({ source: 'town', name, lat, lng }));
   }
 
+  async function eraseTown(): Promise<void> {
+    isTownPreferred = false;
+    await townStore.update(() => null);
+  }
+
   function start(): Unsubscribe {
     updateState();
     return townStore.state.subscribe(() => updateState());
   }
 
-  return { state, refreshFix, requestLocation, chooseTown, start };
+  return { state, refreshFix, requestLocation, chooseTown, eraseTown, start };
 }

@@ -22,5 +22,10 @@ export function createPlaceServices(core: CoreServices, laws: LawServices) {
     origin,
     mapChoices,
     start: () => combineSubscriptions([cache.start(), origin.start()]),
+
+    /** Forgets the chosen town and the map's choices, as account deletion requires. */
+    async eraseChoices(): Promise<void> {
+      await Promise.all([origin.eraseTown(), mapChoices.update(() => defaultMapChoices)]);
+    },
   };
 }

@@ -8,6 +8,7 @@ import { OriginChip } from '../OriginChip';
 import { useMapChoices } from '../useMapChoices';
 import type { MapResults } from '../useMapResults';
 import { LayerSheet } from './LayerSheet';
+import { LayerSwatches } from './LayerSwatches';
 import { RadiusSheet } from './RadiusSheet';
 import { StockingSheet } from './StockingSheet';
 
@@ -72,6 +73,7 @@ export function FilterBar({ results }: { results: MapResults }) {
         <Chip
           {...getChipProps('layers', t('map.filters.layers'), layerNames)}
           label={t('map.filters.layers')}
+          leading={<LayerSwatches layers={layers} />}
         />
         {layers.includes('stocked_water') && (
           <>

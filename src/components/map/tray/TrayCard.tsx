@@ -11,7 +11,8 @@ import { PlaceDisc } from '../PlaceDisc';
 import { useOpenPlace } from '../useOpenPlace';
 
 /** The list shows the same facts at the full font size. */
-const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const MAX_FONT_SCALE = 1.3;
+const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
 /** A `PlaceRow` in three short lines. */
 export function TrayCard({ match, width }: { match: PlaceMatch; width: number }) {
@@ -40,7 +41,7 @@ export function TrayCard({ match, width }: { match: PlaceMatch; width: number })
         <Text {...lineProps} variant="caption" style={styles.filling}>
           {place.town}
         </Text>
-        <PlaceBadges match={match} today={today} />
+        <PlaceBadges match={match} today={today} maxFontSizeMultiplier={MAX_FONT_SCALE} />
       </Row>
     </Card>
   );
