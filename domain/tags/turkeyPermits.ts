@@ -22,16 +22,18 @@ export function countUsedTags(licenseId: string, tags: CountedTag[]): number {
   return tags.filter(tag => tag.licenseId === licenseId && tag.status !== 'rejected').length;
 }
 
-/** The permits that the tagging form offers on `today`. */
+/** The permits that the tagging form offers on `today`, including any with a tag to correct. */
 export function listTurkeyPermits(
   licenses: License[],
   tags: CountedTag[],
   today: CalendarDate,
 ): TurkeyPermit[] {
+  const hasRejectedTag = (licenseId: string) =>
+    tags.some(tag => tag.licenseId === licenseId && tag.status === 'rejected');
   return licenses
     .filter(({ species, status }) => species === TURKEY_SPECIES && status !== 'revoked')
     .filter(({ validFrom }) => validFrom <= today)
-    .filter(({ validTo }) => today <= addDays(validTo, LATE_ENTRY_DAYS))
+    .filter(({ id, validTo }) => today <= addDays(validTo, LATE_ENTRY_DAYS) || hasRejectedTag(id))
     .map(license => {
       const { harvestLimit } = license;
       const usedTagCount = countUsedTags(license.id, tags);

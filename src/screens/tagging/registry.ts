@@ -1,8 +1,17 @@
 import type { ScreenRegistry } from '../../navigation/ScreenRegistry';
+import { MyHarvestsScreen } from './MyHarvestsScreen';
+import { TagDetailScreen } from './TagDetailScreen';
+import { TagTurkeyScreen } from './TagTurkeyScreen';
 
 export type TaggingParams = {
-  TagTurkey: undefined;
+  /** `correctedId` names a rejected tag to correct. */
+  TagTurkey: { correctedId: string } | undefined;
+  TagDetail: { tagId: string };
   MyHarvests: undefined;
 };
 
-export const taggingScreens: Partial<ScreenRegistry<TaggingParams>> = {};
+export const taggingScreens: ScreenRegistry<TaggingParams> = {
+  TagTurkey: TagTurkeyScreen,
+  TagDetail: TagDetailScreen,
+  MyHarvests: MyHarvestsScreen,
+};

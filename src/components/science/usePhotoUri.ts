@@ -1,0 +1,38 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { scienceRoutes } from '../../../domain/science/routes';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../hooks/useServices';
+import type { ApiClient } from '../../services/api/createApiClient';
+import type { PhotoReference } from '../../services/field/science/observationRecord';
+
+const PHOTO_DOWNLOAD_TIMEOUT_MS = 60_000;
+
+/** A data URI keeps a private photo out of the image loader's disk cache. */
+async function downloadPhoto(api: ApiClient, id: string): Promise<string> {
+  const options = { responseType: 'blob', timeoutMs: PHOTO_DOWNLOAD_TIMEOUT_MS } as const;
+  const { data } = await api.send(scienceRoutes.getPhoto, { params: { id } }, options);
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(data as Blob);
+  });
+}
+
+/** An `<Image>` URI: the file on the phone until the photo is sent, then the server's copy. */
+export function usePhotoUri({ id, fileName }: PhotoReference, variant: 'thumbnail' | 'full') {
+  const { api, device, field } = useServices();
+  // Part of the key, so that a download that failed offline is repeated on reconnect.
+  const isOnline = useIsOnline();
+  return useQuery({
+    queryKey: ['photo', id, fileName, variant, isOnline],
+    staleTime: Infinity,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+    async queryFn() {
+      const localUri = fileName && (await device.photos.getUri(fileName));
+      if (localUri) return localUri;
+      return variant === 'full' ? downloadPhoto(api, id) : field.thumbnails.loadThumbnail(id);
+    },
+  });
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatDateTime } from '../../../domain/format/formatDate';
+import { region } from '../../../region/region';
+import { describePosition } from '../../i18n/describePosition';
+import type { Harvest } from '../../services/field/tagging/harvest';
+import { RecordCard } from '../common/RecordCard';
+import { Text } from '../common/Text';
+import { harvestAppearance } from './harvestAppearance';
+
+export function HarvestCard({ harvest }: { harvest: Harvest }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, sexAge, takenAt, weightLb, status, confirmation, reason } = harvest;
+  const facts = [t(`tagging.birds.${sexAge}.description`), describePosition(harvest)];
+  if (weightLb !== null) facts.push(t('tagging.weight', { pounds: weightLb }));
+  return (
+    <RecordCard
+      icon="turkey"
+      title={t(`tagging.birds.${sexAge}.name`)}
+      subtitle={formatDateTime(takenAt, region.timeZone)}
+      facts={facts}
+      status={{ ...harvestAppearance[status], label: t(`tagging.statuses.${status}`) }}
+      number={confirmation}
+      onPress={() => navigation.navigate('TagDetail', { tagId: id })}
+    >
+      {status === 'rejected' && (
+        <Text variant="supporting" color="negative">
+          {reason}
+        </Text>
+      )}
+    </RecordCard>
+  );
+}

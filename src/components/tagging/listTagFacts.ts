@@ -1,0 +1,26 @@
+import { formatDateTime } from '../../../domain/format/formatDate';
+import { formatPosition } from '../../../domain/format/formatNumber';
+import type { License } from '../../../domain/licenses/license';
+import type { TagSubmission } from '../../../domain/tags/turkeyTag';
+import { region } from '../../../region/region';
+import { i18n } from '../../i18n';
+import { joinFacts } from '../../i18n/describePlace';
+import { describePosition } from '../../i18n/describePosition';
+
+/** The rows of a tag's review, receipt and shared text. Facts that are unknown are left out. */
+export function listTagFacts(tag: TagSubmission, license: License | undefined) {
+  const { t } = i18n;
+  const bird = t(`tagging.birds.${tag.sexAge}`, { returnObjects: true });
+  const weight = tag.weightLb === null ? undefined : t('tagging.weight', { pounds: tag.weightLb });
+  const facts = [
+    { label: t('tagging.fields.sexAge'), value: joinFacts([bird.name, bird.description]) },
+    { label: t('tagging.fields.weightLb'), value: weight },
+    { label: t('tagging.fields.takenAt'), value: formatDateTime(tag.takenAt, region.timeZone) },
+    { label: t('tagging.fields.position'), value: describePosition(tag) },
+    { label: t('outbox.position.coordinates'), value: formatPosition(tag) },
+    { label: t('tagging.detail.holder'), value: license?.holderName },
+    { label: t('tagging.fields.licenseId'), value: license?.productName },
+    { label: t('tagging.detail.permitNumber'), value: license?.number },
+  ];
+  return facts.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
+}

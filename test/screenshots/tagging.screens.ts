@@ -1,0 +1,64 @@
+import { residentLogin, nonresidentLogin, TEST_PASSWORD } from '../../dev/sample/testLogins';
+import { expect, test } from '../support/browserTest';
+import { chooseBird, openMyHarvests, submitTag } from '../support/fieldFlows';
+import { captureScreen } from './captureScreen';
+
+test.use({ hasSample: true });
+
+async function logIn(backend, { email }) {
+  const body = { email, password: TEST_PASSWORD };
+  return (await backend.sendRequest('POST /auth/login', { body })).body;
+}
+
+test('tagging without signal', async ({ app, backend, page }) => {
+  await app.open({ session: await logIn(backend, residentLogin) });
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Tom');
+  await captureScreen(page, 'tagging-form');
+  await app.pressButton('Increase weight in pounds');
+  await app.goOffline();
+  await app.pressButton('Review tag');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'tagging-review');
+  await app.pressButton('Submit tag');
+  await expect(app.getText('Queued, not confirmed yet')).toBeVisible();
+  await captureScreen(page, 'tagging-queued');
+  await app.restart();
+  await captureScreen(page, 'tagging-home');
+  await app.goOnline();
+  await openMyHarvests(app);
+  await page.getByRole('button', { name: /^Tom.*Augusta.*Confirmed/ }).click();
+  await captureScreen(page, 'tagging-confirmed');
+});
+
+test('tagging errors', async ({ app, backend, page }) => {
+  await app.open({ session: await logIn(backend, residentLogin), location: 'denied' });
+  await app.pressButton(/^Tag a turkey/);
+  await page.getByRole('textbox', { name: 'Weight in pounds' }).fill('210');
+  await app.pressButton('Review tag');
+  await app.getText(/^Enter a weight/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tagging-form-errors');
+  await app.setDevice({ location: 'granted' });
+  await app.restart();
+  await app.pressButton(/^Tag a turkey/);
+  await captureScreen(page, 'tagging-draft');
+  await app.pressButton('Start over');
+  await app.pressButton('Delete draft');
+  await app.pressButton('Back');
+
+  backend.faultProxy.setFault({ kind: 'refuse', requestPattern: 'POST /tags' });
+  await submitTag(app, page, 'Jake');
+  await expect(app.getText('Tag rejected')).toBeVisible();
+  await captureScreen(page, 'tagging-rejected');
+  await app.pressButton('Back');
+  await app.pressButton('Review tags');
+  await captureScreen(page, 'tagging-harvests');
+});
+
+test('tagging without a permit', async ({ app, backend, page }) => {
+  await app.open({ session: await logIn(backend, nonresidentLogin) });
+  await openMyHarvests(app);
+  await captureScreen(page, 'tagging-harvests-empty');
+  await app.pressButton('Tag a turkey');
+  await captureScreen(page, 'tagging-no-permit');
+});

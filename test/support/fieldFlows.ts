@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import type { AppDriver } from './createAppDriver';
+
+/** From Home to the tag's own screen. */
+export async function submitTag(app: AppDriver, page: Page, birdName = 'Tom') {
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, birdName);
+  await app.pressButton('Review tag');
+  await app.pressButton('Submit tag');
+}
+
+export async function chooseBird(page: Page, birdName: string) {
+  await page.getByRole('radio', { name: birdName }).click();
+}
+
+export async function dropPinOnTown(app: AppDriver, page: Page, townName: string) {
+  await app.pressButton('Drop a pin');
+  await page.getByRole('searchbox', { name: 'Jump to a town' }).fill(townName);
+  await page.getByRole('dialog').getByRole('button', { name: townName }).first().click();
+  await app.pressButton('Use this spot');
+}
+
+export async function openMyHarvests(app: AppDriver) {
+  await app.pressButton(/^Hunt\b/);
+  await app.pressButton(/^My harvests/);
+}
+
+export async function openProjects(app: AppDriver) {
+  await app.pressButton(/^Community Science/);
+  await app.pressButton(/^Science projects/);
+}
+
+export async function openMyObservations(app: AppDriver) {
+  await app.pressButton(/^Community Science/);
+  await app.pressButton(/^My observations/);
+}
+
+export async function chooseSpecies(app: AppDriver, page: Page, query: string, name: RegExp) {
+  await app.pressButton(/^Species:/);
+  await page.getByRole('searchbox', { name: 'Common or scientific name' }).fill(query);
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+export async function choosePhotos(app: AppDriver, page: Page, images: Buffer[]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.pressButton('Choose photos');
+  const files = images.map((buffer, index) => ({
+    name: `${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer,
+  }));
+  await (await fileChooser).setFiles(files);
+}
