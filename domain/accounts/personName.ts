@@ -29,3 +29,9 @@ export function isSameSurname(first: string, second: string): boolean {
     getNameKey(getSurname(first)) === getNameKey(getSurname(second))
   );
 }
+
+/** "Pat O'Brien Jr." gives "PO". */
+export function getInitials(fullName: string): string {
+  const names = fullName.includes(' ') ? [fullName, getSurname(fullName)] : [fullName];
+  return names.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+}

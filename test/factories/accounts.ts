@@ -46,3 +46,18 @@ export async function insertAccount(context: DataContext, overrides: Partial<Use
     .execute();
   return { user, userId: user.id, customerRecordId, token: await createSession(context, user.id) };
 }
+
+/** An agency record that no account is linked to, with the details of `buildProfile`. */
+export function insertCustomerRecord({ db }: DataContext, overrides = {}) {
+  return db
+    .insertInto('customerRecords')
+    .values({
+      customerId: 'ME-204817',
+      surname: 'Resident',
+      dob: '1985-06-15',
+      email: 'on.record@test.example',
+      ...overrides,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from '../../../domain/accounts/routes';
 import type { ServerContext } from '../../context';
@@ -12,11 +13,11 @@ import { updateProfile } from './updateProfile';
 
 export function registerAccountRoutes(server: FastifyInstance, context: ServerContext) {
   registerRoute(server, accountRoutes.signUp, ({ body, request }) =>
-    signUp(context, body, request.ip),
+    signUp(context, body, normalizeIP(request.ip)),
   );
 
   registerRoute(server, accountRoutes.logIn, ({ body, request }) =>
-    logIn(context, body, request.ip),
+    logIn(context, body, normalizeIP(request.ip)),
   );
 
   registerRoute(server, accountRoutes.logOut, ({ request }) => {
@@ -25,11 +26,11 @@ export function registerAccountRoutes(server: FastifyInstance, context: ServerCo
   });
 
   registerRoute(server, accountRoutes.requestResetCode, ({ body, request }) =>
-    requestResetCode(context, body.email, request.ip),
+    requestResetCode(context, body.email, normalizeIP(request.ip)),
   );
 
   registerRoute(server, accountRoutes.resetPassword, ({ body, request }) =>
-    resetPassword(context, body, request.ip),
+    resetPassword(context, body, normalizeIP(request.ip)),
   );
 
   registerRoute(server, accountRoutes.getUser, ({ account }) =>

@@ -1,0 +1,18 @@
+/** The sources of `layers/`, as the About screen lists them. Add those of any `REGION_LAYERS`. */
+export const dataCredits = [
+  {
+    subject: 'Lakes and state boundary',
+    attribution: '© OpenStreetMap contributors, Open Database License (ODbL), via geo-maps',
+  },
+  {
+    subject: 'Shorelines',
+    attribution: 'GSHHG, by Paul Wessel and Walter H. F. Smith, GNU LGPL',
+  },
+  { subject: 'Rivers', attribution: 'CIA World Data Bank II, via GSHHG' },
+  { subject: 'Roads and Sebago Lake', attribution: 'Natural Earth, public domain' },
+  { subject: 'Counties', attribution: 'US Census Bureau, via us-atlas' },
+  {
+    subject: 'Towns',
+    attribution: 'US Census Bureau gazetteer; centers and population from GeoNames, CC BY 4.0',
+  },
+] as const;
