@@ -1,9 +1,8 @@
+import type { BoundingBox } from '../domain/geo/boundingBox';
 import type { Geometry } from '../domain/geo/geometry';
 import type { Position } from '../domain/geo/position';
 import type { PlaceType } from '../domain/places/place';
-
-/** The age of a water's latest stocking. */
-export type Freshness = 'week' | 'month' | 'older';
+import type { Freshness } from '../domain/places/placeQuery';
 
 export interface MapPin extends Position {
   id: string;
@@ -12,14 +11,6 @@ export interface MapPin extends Position {
   geometry: Geometry | null;
   freshness: Freshness | null;
   hasSpecialLaw: boolean;
-}
-
-/** WGS84 degrees. */
-export interface MapBounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
 }
 
 /** The space that the app's overlays cover at each edge, in density-independent pixels. */
@@ -84,7 +75,7 @@ export interface MapState {
 
 export type CameraMessage =
   /** Null `bounds` fit the whole region. */
-  | { type: 'fit'; bounds: MapBounds | null }
+  | { type: 'fit'; bounds: BoundingBox | null }
   /** Without `zoom` the current zoom stays. */
   | { type: 'center'; center: Position; zoom?: number };
 

@@ -31,6 +31,7 @@ export type TileLayerName =
   | 'countyLines'
   | 'outside'
   | 'rivers'
+  | 'ponds'
   | 'lakes'
   | 'sea'
   | 'roads'

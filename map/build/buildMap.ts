@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { getGeometryBox } from '../../domain/geo/boundingBox';
 import { buildPage } from './buildPage';
 import { createTileLayers } from './createTileLayers';
 import { createTileScripts } from './createTileScripts';
-import { getBounds } from './planarGeometry';
 import { findLayerFiles, readLayer, readLayers, type LayerFiles } from './readLayers';
 import { resolveProjectPath } from './resolveProjectPath';
 
@@ -35,7 +35,10 @@ export async function buildMap({
   layerDirectory = process.env.REGION_LAYERS,
 }: BuildMapOptions = {}): Promise<void> {
   const layerFiles = findLayerFiles(layerDirectory);
-  const regionBounds = getBounds(readLayer(layerFiles, 'boundary'));
+  const regionBounds = getGeometryBox({
+    type: 'MultiPolygon',
+    coordinates: readLayer(layerFiles, 'boundary').flatMap(({ parts }) => parts),
+  });
   const tileDirectory = join(outputDirectory, 'tiles');
   const hashPath = join(tileDirectory, 'inputs.sha256');
   const inputHash = hashTileInputs(layerFiles);

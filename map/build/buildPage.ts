@@ -1,9 +1,9 @@
 import { build } from 'esbuild';
-import type { MapBounds } from '../protocol';
+import type { BoundingBox } from '../../domain/geo/boundingBox';
 import { resolveProjectPath } from './resolveProjectPath';
 
 /** Writes `index.html`, `page.css` and `main.js`. */
-export async function buildPage(outputDirectory: string, regionBounds: MapBounds): Promise<void> {
+export async function buildPage(outputDirectory: string, regionBounds: BoundingBox): Promise<void> {
   await build({
     entryPoints: ['index.html', 'page.css', 'main.ts'].map(fileName =>
       resolveProjectPath(`map/page/${fileName}`),

@@ -5,11 +5,13 @@ import { labelKinds, MAX_ZOOM, type LabelKind, type LabelProperties } from '../t
 import {
   findVertexAlong,
   getAreaSquareMeters,
+  getDiscRadiusMeters,
   getLengthMeters,
   getOffsetMeters,
   getZoomForSpan,
   type Vertex,
 } from './planarGeometry';
+import { rankTown } from './rankTown';
 import type { LayerFeature, Layers } from './readLayers';
 
 type Label = LabelProperties & { position: Vertex };
@@ -17,15 +19,10 @@ type Label = LabelProperties & { position: Vertex };
 const POLYLABEL_PRECISION_DEGREES = 0.001;
 /** A line offers a label position about this often. The page shows few of them. */
 const LINE_LABEL_INTERVAL_PIXELS = 90;
+const MIN_POND_RADIUS_PIXELS = 5;
 const RIVER_MIN_ZOOM = 9;
 const SUMMIT_MIN_ZOOM = 11;
 const shieldMinZooms = { interstate: 6, us: 7.5, state: 9 };
-const townClasses = [
-  { kind: 'city', minPopulation: 15_000, minZoom: 5 },
-  { kind: 'town', minPopulation: 4000, minZoom: 5.5 },
-  { kind: 'village', minPopulation: 1000, minZoom: 7.5 },
-  { kind: 'village', minPopulation: 0, minZoom: 8.25 },
-] as const;
 
 /** Some sources fill the name with a placeholder, such as "unnamed pond". */
 function filterNamed<Part>(features: LayerFeature<Part>[]) {
@@ -38,14 +35,15 @@ function createPointLabels(parts: Vertex[], properties: LabelProperties): Label[
   return parts.map(position => ({ ...properties, position }));
 }
 
-function createTownLabels(towns: Layers['towns']): Label[] {
-  return filterNamed(towns).flatMap(({ name, parts, ...town }) => {
-    const population = town.population ?? 0;
-    const { kind, minZoom } =
-      townClasses.find(({ minPopulation }) => population >= minPopulation) ?? townClasses[3];
-    // The fraction gives the larger of two towns in a class precedence.
-    return createPointLabels(parts, { kind, text: name, minZoom: minZoom - population / 1e6 });
-  });
+function createTownLabels(layer: Layers['towns']): Label[] {
+  const towns = filterNamed(layer).flatMap(({ name, parts, population }) =>
+    parts.map(position => ({ name, position, population: population ?? 0 })),
+  );
+  return towns.map(town => ({
+    ...rankTown(town, towns),
+    text: town.name,
+    position: town.position,
+  }));
 }
 
 /** Labels each feature's largest polygon, from the zoom at which it spans `minSpanPixels`. */
@@ -57,6 +55,16 @@ function createAreaLabels(areas: Layers['lakes'], kind: LabelKind, minSpanPixels
     const minZoom = getZoomForSpan(Math.sqrt(getAreaSquareMeters(rings)), minSpanPixels, lat);
     return [{ kind, text: name, minZoom, position: [lng, lat] }];
   });
+}
+
+function createPondLabels(ponds: Layers['ponds']): Label[] {
+  return filterNamed(ponds).flatMap(({ name, acres, parts }) =>
+    parts.map(position => {
+      const radiusMeters = getDiscRadiusMeters(acres || 1);
+      const minZoom = getZoomForSpan(radiusMeters, MIN_POND_RADIUS_PIXELS, position[1]);
+      return { kind: 'lake' as const, text: name, minZoom, position };
+    }),
+  );
 }
 
 /** Labels the middle of `path`, then the middle of each half one zoom later, and so on. */
@@ -98,8 +106,9 @@ export function createLabels(layers: Layers): Label[] {
     ...createTownLabels(layers.towns),
     ...createShields(layers.roads),
     ...createAreaLabels(layers.lakes, 'lake', 16),
+    ...createPondLabels(layers.ponds),
     ...createAreaLabels(layers['public-land'], 'park', 50),
-    ...createAreaLabels(layers.counties, 'county', 110),
+    ...createAreaLabels(layers.counties, 'county', 150),
     ...filterNamed(layers.rivers).flatMap(({ name, parts }) =>
       parts.flatMap(path =>
         createLineLabels(path, { kind: 'river', text: name, minZoom: RIVER_MIN_ZOOM }),

@@ -3,15 +3,23 @@ import type { Path } from '../../domain/geo/geometry';
 import type { TileLayerName } from '../tileFormat';
 import { createLabels } from './createLabels';
 import { findSharedBorders } from './findSharedBorders';
-import { createDisc, cutCorners, getAreaSquareMeters, getZoomForSpan } from './planarGeometry';
+import {
+  cutCorners,
+  getAreaSquareMeters,
+  getDiscRadiusMeters,
+  getLengthMeters,
+  getZoomForSpan,
+} from './planarGeometry';
 import type { LayerFeature, Layers } from './readLayers';
 
 /** A feature with a `minZoom` property is left out of the tiles for lower zooms. */
 export type TileLayers = Record<TileLayerName, Feature[]>;
 
-const SQUARE_METERS_PER_ACRE = 4046.86;
-const MIN_AREA_SPAN_PIXELS = 1.75;
-const STREAM_MIN_ZOOM = 9;
+const MIN_AREA_SPAN_PIXELS = 2.5;
+const MIN_POND_RADIUS_PIXELS = 2.25;
+const MAIN_RIVER_MIN_METERS = 80_000;
+const MINOR_RIVER_MIN_ZOOM = 8;
+const STREAM_MIN_ZOOM = 10;
 const WORLD_RING: Path = [
   [-179, -80],
   [179, -80],
@@ -49,28 +57,40 @@ function createAreas(features: LayerFeature<Path[]>[], transformRing = (ring: Pa
     });
 }
 
+/** A pond is a disc of its true area, whose radius is one pixel at `unitRadiusZoom`. */
+function createPonds(ponds: Layers['ponds']): Feature[] {
+  return ponds.flatMap(({ acres, parts }) =>
+    parts.map(coordinates => {
+      const unitRadiusZoom = getZoomForSpan(getDiscRadiusMeters(acres || 1), 1, coordinates[1]);
+      const minZoom = unitRadiusZoom + Math.log2(MIN_POND_RADIUS_PIXELS);
+      return createFeature({ type: 'Point', coordinates }, { unitRadiusZoom, minZoom });
+    }),
+  );
+}
+
 function createLine(parts: Path[], properties: GeoJsonProperties): Feature {
   return createFeature({ type: 'MultiLineString', coordinates: parts.map(smoothPath) }, properties);
 }
 
-/** A layer that names none of its streams holds main rivers only. */
+/** The layers give no size of a watercourse, so its name and that name's total length stand in. */
 function createRivers(rivers: Layers['rivers']): Feature[] {
   const isNamedRiver = (name?: string | null) => /\briver$/i.test(name ?? '');
   const hasStreams = rivers.some(({ name }) => name && !isNamedRiver(name));
-  return rivers.map(({ name, parts }) =>
-    hasStreams && !isNamedRiver(name)
-      ? createLine(parts, { kind: 'stream', minZoom: STREAM_MIN_ZOOM })
-      : createLine(parts, { kind: 'river' }),
-  );
+  const lengthsByName = new Map<unknown, number>();
+  for (const { name, parts } of rivers) {
+    const length = parts.reduce((sum, path) => sum + getLengthMeters(path), 0);
+    lengthsByName.set(name, (lengthsByName.get(name) ?? 0) + length);
+  }
+  return rivers.map(({ name, parts }) => {
+    const isLong = (lengthsByName.get(name) ?? 0) >= MAIN_RIVER_MIN_METERS;
+    if (!hasStreams || (isNamedRiver(name) && isLong)) return createLine(parts, { kind: 'river' });
+    const minZoom = isNamedRiver(name) ? MINOR_RIVER_MIN_ZOOM : STREAM_MIN_ZOOM;
+    return createLine(parts, { kind: 'stream', minZoom });
+  });
 }
 
 /** Turns the source layers into the layers that the page paints. */
 export function createTileLayers(layers: Layers): TileLayers {
-  const pondDiscs = layers.ponds.map(({ name, acres, parts }) => ({
-    name,
-    parts: parts.map(center => [createDisc(center, (acres || 1) * SQUARE_METERS_PER_ACRE)]),
-  }));
-  const labels = createLabels({ ...layers, lakes: [...layers.lakes, ...pondDiscs] });
   return {
     settlements: layers.towns.map(({ parts, population }) =>
       createFeature({ type: 'MultiPoint', coordinates: parts }, { population: population ?? 0 }),
@@ -82,13 +102,14 @@ export function createTileLayers(layers: Layers): TileLayers {
     ),
     outside: [createInverse(getRings(layers.boundary))],
     rivers: createRivers(layers.rivers),
-    lakes: [...createAreas(pondDiscs), ...createAreas(layers.lakes, smoothPath)],
+    ponds: createPonds(layers.ponds),
+    lakes: createAreas(layers.lakes, smoothPath),
     sea: [createInverse(getRings(layers.land).map(smoothPath))],
     roads: layers.roads.map(road => {
       const kind = road.kind && road.kind in roadMinZooms ? road.kind : 'local';
       return createLine(road.parts, { kind, minZoom: roadMinZooms[kind] });
     }),
-    labels: labels.map(({ position, ...properties }) =>
+    labels: createLabels(layers).map(({ position, ...properties }) =>
       createFeature({ type: 'Point', coordinates: position }, properties),
     ),
   };

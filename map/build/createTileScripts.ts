@@ -1,7 +1,7 @@
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import vtpbf from 'vt-pbf';
 import { RADIANS_PER_DEGREE } from '../../domain/geo/distance';
-import type { MapBounds } from '../protocol';
+import type { BoundingBox } from '../../domain/geo/boundingBox';
 import {
   DATA_TILE_SIZE,
   DATA_ZOOM_OFFSET,
@@ -15,7 +15,7 @@ import type { TileLayers } from './createTileLayers';
 
 const EXTENT = 4096;
 const UNITS_PER_PIXEL = EXTENT / DATA_TILE_SIZE;
-const TOLERANCE_PIXELS = 0.5;
+const TOLERANCE_PIXELS = 0.35;
 /** Enough to fill a tablet whose center is at the edge of the region. */
 const MARGIN_TILE_COUNT = 2;
 /** How far a layer's paint reaches beyond its geometry. */
@@ -31,7 +31,7 @@ function getTileY(lat: number, z: number): number {
   return Math.floor((0.5 - mercatorY / (2 * Math.PI)) * 2 ** z);
 }
 
-function* listTiles({ south, west, north, east }: MapBounds): Generator<TileCoordinates> {
+function* listTiles({ south, west, north, east }: BoundingBox): Generator<TileCoordinates> {
   for (let z = MIN_ZOOM - DATA_ZOOM_OFFSET; z <= MAX_DATA_ZOOM; z++) {
     const maxX = getTileX(east, z) + MARGIN_TILE_COUNT;
     const maxY = getTileY(south, z) + MARGIN_TILE_COUNT;
@@ -53,7 +53,7 @@ function selectFeatures(layerName: string, features: LegacyFeature[], z: number)
 }
 
 /** The classic script of each tile in and around `bounds`, by tile key. */
-export function createTileScripts(layers: TileLayers, bounds: MapBounds): Map<string, string> {
+export function createTileScripts(layers: TileLayers, bounds: BoundingBox): Map<string, string> {
   const indexes = Object.entries(layers).map(([name, features]) => ({
     name,
     index: new GeoJSONVT(

@@ -1,13 +1,11 @@
 import { RADIANS_PER_DEGREE } from '../../domain/geo/distance';
 import type { Path } from '../../domain/geo/geometry';
-import type { MapBounds } from '../protocol';
-import type { LayerFeature } from './readLayers';
 
 export type Vertex = Path[number];
 
 const METERS_PER_DEGREE = 111_195;
 const EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 = 156_543;
-const DISC_VERTEX_COUNT = 16;
+const SQUARE_METERS_PER_ACRE = 4046.86;
 
 export function getSegments(path: Path): [Vertex, Vertex][] {
   return path.slice(1).map((end, index) => [path[index] as Vertex, end]);
@@ -58,13 +56,8 @@ export function getZoomForSpan(meters: number, pixels: number, lat: number): num
   return Math.log2((metersPerPixel * pixels) / meters);
 }
 
-export function createDisc([lng, lat]: Vertex, areaSquareMeters: number): Path {
-  const latRadius = Math.sqrt(areaSquareMeters / Math.PI) / METERS_PER_DEGREE;
-  const lngRadius = latRadius / Math.cos(lat * RADIANS_PER_DEGREE);
-  return Array.from({ length: DISC_VERTEX_COUNT + 1 }, (_, index) => {
-    const angle = (2 * Math.PI * (index % DISC_VERTEX_COUNT)) / DISC_VERTEX_COUNT;
-    return [lng + lngRadius * Math.cos(angle), lat + latRadius * Math.sin(angle)];
-  });
+export function getDiscRadiusMeters(acres: number): number {
+  return Math.sqrt((acres * SQUARE_METERS_PER_ACRE) / Math.PI);
 }
 
 /** One pass of Chaikin's corner cutting, which cuts at most `maxCutMeters` from each corner. */
@@ -77,16 +70,4 @@ export function cutCorners(path: Path, maxCutMeters: number): Path {
   return isRing
     ? [...vertices, ...vertices.slice(0, 1)]
     : [...path.slice(0, 1), ...vertices, ...path.slice(-1)];
-}
-
-export function getBounds(features: LayerFeature<Path[]>[]): MapBounds {
-  const vertices = features.flatMap(({ parts }) => parts.flat(2));
-  const lngs = vertices.map(([lng]) => lng);
-  const lats = vertices.map(([, lat]) => lat);
-  return {
-    south: lats.reduce((a, b) => Math.min(a, b)),
-    west: lngs.reduce((a, b) => Math.min(a, b)),
-    north: lats.reduce((a, b) => Math.max(a, b)),
-    east: lngs.reduce((a, b) => Math.max(a, b)),
-  };
 }

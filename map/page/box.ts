@@ -19,3 +19,7 @@ export function isContained(inner: Box, outer: Box): boolean {
     Math.abs(inner.y - outer.y) <= (outer.height - inner.height) / 2
   );
 }
+
+export function hasCenterInside({ x, y }: Box, outer: Box): boolean {
+  return isContained({ x, y, width: 0, height: 0 }, outer);
+}

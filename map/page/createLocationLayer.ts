@@ -11,7 +11,7 @@ function createRing({ center, radiusKm }: MapRing): L.Layer {
   const style = { radius: radiusKm * 1000, color: palette.ring, fill: false, interactive: false };
   return L.layerGroup([
     L.circle(center, { ...style, weight: 9, opacity: 0.1 }),
-    L.circle(center, { ...style, weight: 1.5, opacity: 0.7 }),
+    L.circle(center, { ...style, weight: 1.5, opacity: 0.55 }),
     L.circleMarker(center, { ...style, radius: 4, weight: 2 }),
   ]);
 }

@@ -79,7 +79,7 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
     state = { ...state, ...changes };
     container.inert = !state.isInteractive;
     if (changes.insets) camera.setInsets(changes.insets);
-    if (changes.selectedPinId || changes.insets) {
+    if (changes.selectedPinId) {
       const selectedPin = state.pins.find(pin => pin.id === state.selectedPinId);
       if (selectedPin) camera.reveal(selectedPin);
     }

@@ -1,10 +1,8 @@
 /** The colors of the base map. Pin colors come from the app's theme, in `MapSettings`. */
 export const palette = {
   woodland: '#d9e5c3',
-  treeSymbol: '#c6d7ab',
-  clearingEdge: '#e0e9ca',
-  clearing: '#e8edd3',
-  settlement: '#f6f1de',
+  treeSymbol: '#c2d5a6',
+  settlement: '#f3f1dc',
   builtUp: '#efdfc4',
   publicLand: '#bfd9a4',
   publicLandEdge: '#97bb7c',
@@ -24,7 +22,7 @@ export const palette = {
   highway: '#fbdc8e',
   highwayCasing: '#c09c52',
   road: '#fffdf6',
-  roadCasing: '#b9b394',
+  roadCasing: '#aea888',
   ring: '#1e3a2b',
   leaderLine: '#39422f',
 } as const;

@@ -1,20 +1,28 @@
 import * as L from 'leaflet';
-import type { CameraMessage, MapBounds, MapInsets, MapView } from '../protocol';
+import type { BoundingBox } from '../../domain/geo/boundingBox';
+import type { Position } from '../../domain/geo/position';
+import type { CameraMessage, MapInsets, MapView } from '../protocol';
 import { MAX_ZOOM, MIN_ZOOM } from '../tileFormat';
 
 /** Defined by `buildPage`. */
-declare const REGION_BOUNDS: MapBounds;
+declare const REGION_BOUNDS: BoundingBox;
 
 const FIT_PADDING_PIXELS = 12;
 /** A frame around a single place still shows its surroundings. */
 const MAX_FIT_ZOOM = MAX_ZOOM - 1;
 
-function toLatLngBounds({ south, west, north, east }: MapBounds): L.LatLngBounds {
+function toLatLngBounds({ south, west, north, east }: BoundingBox): L.LatLngBounds {
   return L.latLngBounds([south, west], [north, east]);
 }
 
 function clampNumber(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
+}
+
+/** Tiles end a little outside the region. */
+function clampToRegion({ lat, lng }: Position): Position {
+  const { south, west, north, east } = REGION_BOUNDS;
+  return { lat: clampNumber(lat, south, north), lng: clampNumber(lng, west, east) };
 }
 
 /** From the center of the container to the center of the area inside `insets`. */
@@ -37,7 +45,7 @@ export function resolveView(map: L.Map, target: CameraMessage, insets: MapInsets
   if (target.type === 'center') {
     // Leaflet has no zoom until its first view is set.
     const zoom = target.zoom ?? map.getZoom() ?? MAX_FIT_ZOOM;
-    return { center: target.center, zoom: clampNumber(zoom, MIN_ZOOM, MAX_ZOOM) };
+    return { center: clampToRegion(target.center), zoom: clampNumber(zoom, MIN_ZOOM, MAX_ZOOM) };
   }
   const bounds = toLatLngBounds(target.bounds ?? REGION_BOUNDS);
   const box = L.bounds(
@@ -53,7 +61,7 @@ export function resolveView(map: L.Map, target: CameraMessage, insets: MapInsets
   const zoomSnap = map.options.zoomSnap ?? 1;
   const zoom = Math.floor(Math.log2(scale) / zoomSnap) * zoomSnap;
   return {
-    center: map.unproject(box.getCenter(), 0),
+    center: clampToRegion(map.unproject(box.getCenter(), 0)),
     zoom: clampNumber(zoom, MIN_ZOOM, MAX_FIT_ZOOM),
   };
 }

@@ -7,8 +7,8 @@ import { paintWoodland } from './symbolizers';
 import { tileView } from './tileView';
 
 const TILE_SIZE = 256;
-/** Features this far outside a tile can still paint into it. */
-const PAINT_MARGIN_PIXELS = 24;
+/** Features this far outside a tile, in data tile pixels, can still paint into it. */
+const PAINT_MARGIN_PIXELS = 16;
 
 async function paintTile(canvas: HTMLCanvasElement, coordinates: L.Coords): Promise<void> {
   const tile = await tileView.getDisplayTile(coordinates);
@@ -22,11 +22,12 @@ async function paintTile(canvas: HTMLCanvasElement, coordinates: L.Coords): Prom
   context.lineJoin = 'round';
 
   const origin = new Point(coordinates.x, coordinates.y).mult(TILE_SIZE);
+  const margin = PAINT_MARGIN_PIXELS * tile.scale;
   const bounds = {
-    minX: origin.x - PAINT_MARGIN_PIXELS,
-    minY: origin.y - PAINT_MARGIN_PIXELS,
-    maxX: origin.x + TILE_SIZE + PAINT_MARGIN_PIXELS,
-    maxY: origin.y + TILE_SIZE + PAINT_MARGIN_PIXELS,
+    minX: origin.x - margin,
+    minY: origin.y - margin,
+    maxX: origin.x + TILE_SIZE + margin,
+    maxY: origin.y + TILE_SIZE + margin,
   };
   paintWoodland(context, tile, origin);
   paint(context, coordinates.z, new Map([['', [tile]]]), null, paintRules, bounds, origin, false);

@@ -1,4 +1,5 @@
 import {
+  CircleSymbolizer,
   createPattern,
   exp,
   LineSymbolizer,
@@ -40,18 +41,32 @@ function createLineRule(dataLayer: TileLayerName, { kind, minzoom, ...style }: L
   };
 }
 
-const roadStyles = [
-  { kind: 'local', color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.1, 2.6) },
-  { kind: 'state', color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.4, 4) },
-  { kind: 'us', color: palette.highway, casing: palette.highwayCasing, width: scaleWidth(0.6, 5) },
-  {
-    kind: 'interstate',
+const roadStyles = {
+  local: { color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.1, 2.6) },
+  state: { color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.4, 4) },
+  us: { color: palette.highway, casing: palette.highwayCasing, width: scaleWidth(0.6, 5) },
+  interstate: {
     color: palette.interstate,
     casing: palette.interstateCasing,
     width: scaleWidth(1.2, 6),
   },
-];
-const getCasingWidth = scaleWidth(0.7, 2);
+};
+const getCasingWidth = scaleWidth(0.8, 2.2);
+
+/** All casings come before all fills, so that roads join at junctions. */
+function createRoadRules(kinds: (keyof typeof roadStyles)[]): Rule[] {
+  const styles = kinds.map(kind => ({ kind, ...roadStyles[kind] }));
+  return [
+    ...styles.map(({ kind, casing, width }) =>
+      createLineRule('roads', {
+        kind,
+        color: casing,
+        width: zoom => width(zoom) + getCasingWidth(zoom),
+      }),
+    ),
+    ...styles.map(({ kind, color, width }) => createLineRule('roads', { kind, color, width })),
+  ];
+}
 
 const marshPattern = createPattern(16, 16, (_canvas, context) => {
   context.fillStyle = palette.wetlandSymbol;
@@ -95,8 +110,19 @@ export const paintRules: Rule[] = [
     width: scaleWidth(0, 4.5),
     minzoom: 9,
   }),
+  {
+    dataLayer: 'ponds',
+    symbolizer: new CircleSymbolizer({
+      radius: (zoom, feature) => 2 ** (zoom - Number(feature?.props.unitRadiusZoom)),
+      fill: palette.shallows,
+      stroke: palette.shoreline,
+      width: 1,
+    }),
+  },
   { dataLayer: 'lakes', symbolizer: waterSymbolizer },
   createLineRule('outside', { color: palette.border, width: scaleWidth(0.9, 1.5) }),
+  // Some sources class ferry routes as local roads.
+  ...createRoadRules(['local']),
   { dataLayer: 'sea', symbolizer: waterSymbolizer },
   createLineRule('roads', {
     kind: 'ferry',
@@ -104,12 +130,5 @@ export const paintRules: Rule[] = [
     width: scaleWidth(0.8, 1.5),
     dash: [4, 5],
   }),
-  ...roadStyles.map(({ kind, casing, width }) =>
-    createLineRule('roads', {
-      kind,
-      color: casing,
-      width: zoom => width(zoom) + getCasingWidth(zoom),
-    }),
-  ),
-  ...roadStyles.map(({ kind, color, width }) => createLineRule('roads', { kind, color, width })),
+  ...createRoadRules(['state', 'us', 'interstate']),
 ];

@@ -3,6 +3,8 @@ import type { PaintSymbolizer, PreparedTile } from 'protomaps-leaflet';
 import { palette } from '../palette';
 
 const TILE_SIZE = 256;
+/** Smaller glows read as blemishes. */
+const MIN_GLOW_RADIUS_PIXELS = 16;
 const TREE_MIN_ZOOM = 10;
 const TREE_OUTLINE = 'l3 5h-1.600l2.600 4h-3.400v2h-1.200v-2h-3.400l2.600-4h-1.600z';
 /** Irregular positions within a tile, so that the repetition is hard to see. */
@@ -29,8 +31,8 @@ function paintGlow(
 ) {
   const { x, y } = center;
   const distanceToTile = Math.max(-x, -y, x - TILE_SIZE, y - TILE_SIZE);
-  if (radius < 3 || distanceToTile > radius) return;
-  const gradient = context.createRadialGradient(x, y, radius * 0.25, x, y, radius);
+  if (radius < MIN_GLOW_RADIUS_PIXELS || distanceToTile > radius) return;
+  const gradient = context.createRadialGradient(x, y, radius * 0.1, x, y, radius);
   gradient.addColorStop(0, color);
   gradient.addColorStop(1, `${color}00`);
   context.fillStyle = gradient;

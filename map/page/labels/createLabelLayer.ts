@@ -7,8 +7,9 @@ import { createElement } from '../createElement';
 import { createKeyedLayers } from '../createKeyedLayers';
 import type { PinSymbol } from '../pins/createPinLayer';
 import { labelStyles } from './labelStyles';
+import type { LabelCandidate, Offset } from './listOffsets';
 import { measureLabel } from './measureLabel';
-import { placeLabels, type LabelCandidate, type Offset, type PlacedLabel } from './placeLabels';
+import { placeLabels, type PlacedLabel } from './placeLabels';
 
 const PIN_NAME_MIN_ZOOM = 9.25;
 const DOT_SIZE_PIXELS = 8;

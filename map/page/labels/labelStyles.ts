@@ -7,8 +7,6 @@ export interface LabelStyle {
   font: string;
   /** Beside a dot or pin, on or near the anchor, exactly on it, or alongside a line. */
   placement: 'beside' | 'near' | 'on' | 'alongside';
-  /** The gaps to try between the anchor's symbol and the text, in pixels. */
-  gaps?: number[];
   /** The least distance to any other label, in pixels. */
   margin: number;
   /** Spaced capitals, with this many pixels between letters. */
@@ -22,11 +20,11 @@ const SERIF = 'Georgia, "Noto Serif", serif';
 const shieldStyle = { font: `700 12px ${SANS}`, placement: 'on' } as const;
 
 export const labelStyles: Record<LabelStyleName, LabelStyle> = {
-  pin: { font: `700 12px ${SANS}`, placement: 'beside', gaps: [3], margin: 3 },
-  city: { font: `700 15px ${SANS}`, placement: 'beside', gaps: [3, 10, 18, 26], margin: 6 },
-  town: { font: `600 13px ${SANS}`, placement: 'beside', gaps: [2, 10], margin: 8 },
-  village: { font: `400 12px ${SANS}`, placement: 'beside', gaps: [1, 9], margin: 12 },
-  summit: { font: `italic 400 12px ${SANS}`, placement: 'beside', gaps: [3], margin: 16 },
+  pin: { font: `700 12px ${SANS}`, placement: 'beside', margin: 3 },
+  city: { font: `700 14px ${SANS}`, placement: 'beside', margin: 8 },
+  town: { font: `500 13px ${SANS}`, placement: 'beside', margin: 14 },
+  village: { font: `400 12px ${SANS}`, placement: 'beside', margin: 18 },
+  summit: { font: `italic 400 12px ${SANS}`, placement: 'beside', margin: 16 },
   sea: { font: `italic 400 14px ${SERIF}`, placement: 'near', margin: 6 },
   lake: { font: `italic 400 12px ${SERIF}`, placement: 'near', margin: 8 },
   river: { font: `italic 400 12px ${SERIF}`, placement: 'alongside', margin: 6 },

@@ -31,11 +31,11 @@
 }
 
 .label-town {
-  color: #3a4031;
+  color: #2b3024;
 }
 
 .label-village {
-  color: #4a503e;
+  color: #545a47;
 }
 
 .label-sea,

@@ -1,24 +1,12 @@
-import { isContained, isOverlapping, type Box } from '../box';
+import { RADIANS_PER_DEGREE } from '../../../domain/geo/distance';
+import { hasCenterInside, isContained, isOverlapping, type Box } from '../box';
 import { labelStyles, type LabelStyleName } from './labelStyles';
+import { listOffsets, type LabelCandidate, type Offset } from './listOffsets';
 import type { LabelText } from './measureLabel';
 
 /** Labels with the same text keep at least this far apart. */
 const REPEAT_DISTANCE_PIXELS = 230;
 const OBSTACLE_GAP_PIXELS = 1;
-const NUDGE_PIXELS = 22;
-const LINE_CLEARANCE_PIXELS = 11;
-
-export type Offset = [x: number, y: number];
-
-export interface LabelCandidate {
-  id: string;
-  styleName: LabelStyleName;
-  text: string;
-  /** The dot or pin that the label names. */
-  anchor: Box;
-  /** Degrees clockwise. */
-  angle: number;
-}
 
 export interface PlacedLabel extends LabelCandidate, LabelText {
   /** From the center of the anchor to the center of the text. */
@@ -35,46 +23,10 @@ interface PlacementOptions {
   measureLabel(text: string, styleName: LabelStyleName): LabelText;
 }
 
-function listSurroundingOffsets(x: number, y: number): Offset[] {
-  return [
-    [x, 0],
-    [-x, 0],
-    [0, y],
-    [0, -y],
-  ];
-}
-
-/** The offsets at which a label may stand, best first. */
-function listOffsets({ styleName, anchor, angle }: LabelCandidate, text: LabelText): Offset[] {
-  const { placement, gaps = [] } = labelStyles[styleName];
-  switch (placement) {
-    case 'on':
-      return [[0, 0]];
-    case 'near':
-      return [[0, 0], ...listSurroundingOffsets(NUDGE_PIXELS, NUDGE_PIXELS + text.height / 2)];
-    case 'alongside': {
-      const radians = (angle * Math.PI) / 180;
-      const x = Math.sin(radians) * LINE_CLEARANCE_PIXELS;
-      const y = -Math.cos(radians) * LINE_CLEARANCE_PIXELS;
-      return [
-        [x, y],
-        [-x, -y],
-      ];
-    }
-    case 'beside':
-      return gaps.flatMap(gap =>
-        listSurroundingOffsets(
-          (anchor.width + text.width) / 2 + gap,
-          (anchor.height + text.height) / 2 + gap,
-        ),
-      );
-  }
-}
-
 /** The bounding box of the rotated text. */
 function getLabelBox({ anchor, angle }: LabelCandidate, text: LabelText, [x, y]: Offset): Box {
-  const sine = Math.abs(Math.sin((angle * Math.PI) / 180));
-  const cosine = Math.abs(Math.cos((angle * Math.PI) / 180));
+  const sine = Math.abs(Math.sin(angle * RADIANS_PER_DEGREE));
+  const cosine = Math.abs(Math.cos(angle * RADIANS_PER_DEGREE));
   return {
     x: anchor.x + x,
     y: anchor.y + y,
@@ -102,14 +54,20 @@ export function placeLabels(
     const { id, styleName, anchor } = candidate;
     const { margin, placement } = labelStyles[styleName];
     const previousOffset = previousOffsets.get(id);
-    if (!previousOffset && !isOverlapping(anchor, view)) continue;
-    // Two pins may share a name, and no label covers a pin.
+    if (!previousOffset && !hasCenterInside(anchor, view)) continue;
+
     const conflicts = (label: PlacedLabel) =>
-      isRepeat(candidate, label) || isOverlapping(anchor, label.box);
+      isRepeat(candidate, label) ||
+      isOverlapping(anchor, label.box) ||
+      isOverlapping(anchor, label.anchor, margin);
+    // Pins may share a name or stand close together.
     if (styleName !== 'pin' && labels.some(conflicts)) continue;
 
     const text = measureLabel(candidate.text, styleName);
-    const offsets = [...(previousOffset ? [previousOffset] : []), ...listOffsets(candidate, text)];
+    const offsets = [
+      ...(previousOffset ? [previousOffset] : []),
+      ...listOffsets(candidate, text, obstacles),
+    ];
     const offset = offsets.find(option => {
       const box = getLabelBox(candidate, text, option);
       return (

@@ -1,7 +1,9 @@
 import Supercluster from 'supercluster';
 import type { Position } from '../../../domain/geo/position';
 import type { PlaceType } from '../../../domain/places/place';
-import type { Freshness, MapBounds, MapPin } from '../../protocol';
+import type { BoundingBox } from '../../../domain/geo/boundingBox';
+import type { Freshness } from '../../../domain/places/placeQuery';
+import type { MapPin } from '../../protocol';
 import { MAX_ZOOM, MIN_ZOOM } from '../../tileFormat';
 
 export const PIN_TARGET_PIXELS = 44;
@@ -44,7 +46,7 @@ export function createPinIndex(pins: MapPin[]) {
   return {
     pins,
 
-    findItems({ south, west, north, east }: MapBounds, zoom: number): (MapPin | PinCluster)[] {
+    findItems({ south, west, north, east }: BoundingBox, zoom: number): (MapPin | PinCluster)[] {
       return index.getClusters([west, south, east, north], zoom).map(({ properties, geometry }) => {
         if (!('cluster' in properties)) return properties;
         const { cluster_id: clusterId, point_count: count, type, freshness } = properties;

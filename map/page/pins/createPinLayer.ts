@@ -11,7 +11,7 @@ import { getFanOffsets } from './getFanOffsets';
 /** The fraction of the view that is also drawn beyond each edge. */
 const VIEW_PADDING = 0.15;
 /** Below this zoom clusters are coarser, which leaves room for the names of cities. */
-const OVERVIEW_MAX_ZOOM = 8;
+const OVERVIEW_MAX_ZOOM = 8.75;
 
 export interface PinSymbol extends PinPlacement {
   box: Box;
@@ -23,7 +23,7 @@ interface PinLayerHandlers {
 }
 
 function getClusterZoom(zoom: number): number {
-  return Math.floor(zoom < OVERVIEW_MAX_ZOOM ? zoom - 0.25 : zoom + 0.25);
+  return Math.floor(zoom < OVERVIEW_MAX_ZOOM ? zoom - 0.25 : zoom + 0.5);
 }
 
 export function createPinLayer(map: L.Map, settings: MapSettings, handlers: PinLayerHandlers) {

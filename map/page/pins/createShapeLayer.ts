@@ -1,4 +1,5 @@
 import * as L from 'leaflet';
+import { getGeometryBox } from '../../../domain/geo/boundingBox';
 import type { Geometry } from '../../../domain/geo/geometry';
 import type { MapPin, MapState, PinAppearance } from '../../protocol';
 import { createKeyedLayers } from '../createKeyedLayers';
@@ -24,13 +25,9 @@ export function createShapeLayer(
   let shapes: Shape[] = [];
 
   function createShape(pin: MapPin, geometry: Geometry): Shape {
-    const degrees = L.bounds([]);
-    const values = geometry.coordinates.flat(3);
-    for (let index = 0; index < values.length; index += 2) {
-      degrees.extend(values.slice(index, index + 2) as L.PointTuple);
-    }
-    const corners = [degrees.getTopLeft(), degrees.getBottomRight()];
-    return { pin, geometry, bounds: L.bounds(corners.map(({ x, y }) => map.project([y, x], 0))) };
+    const { south, west, north, east } = getGeometryBox(geometry);
+    const bounds = L.bounds(map.project([north, west], 0), map.project([south, east], 0));
+    return { pin, geometry, bounds };
   }
 
   const showShapes = createKeyedLayers<Shape & { key: string; isSelected: boolean }>(

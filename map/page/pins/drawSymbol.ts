@@ -7,7 +7,8 @@ import {
   mdiScaleBalance,
   mdiTag,
 } from '@mdi/js';
-import type { Freshness, MapPin, MapSettings, PinIconName } from '../../protocol';
+import type { Freshness } from '../../../domain/places/placeQuery';
+import type { MapPin, MapSettings, PinIconName } from '../../protocol';
 import type { Box } from '../box';
 import { createSvgElement } from '../createElement';
 import { palette } from '../palette';
@@ -17,8 +18,7 @@ const PIN_RADIUS = 13;
 const SELECTED_RADIUS = 17;
 /** The selected pin's disc stands this far above its position. */
 export const SELECTED_LIFT = 32;
-const RING_WIDTH = 4;
-const RING_DASH_COUNT = 8;
+const RING_WIDTH = 3;
 
 const iconPaths: Record<PinIconName, string> = {
   fish: mdiFish,
@@ -31,7 +31,7 @@ const iconPaths: Record<PinIconName, string> = {
 };
 
 function getRadius(item: MapPin | PinCluster, isSelected: boolean): number {
-  if ('count' in item) return PIN_RADIUS + 2 * (String(item.count).length - 1);
+  if ('count' in item) return PIN_RADIUS + 2.5 * (String(item.count).length - 1);
   return isSelected ? SELECTED_RADIUS : PIN_RADIUS;
 }
 
@@ -39,20 +39,15 @@ function hasRing(freshness: Freshness | null): boolean {
   return freshness === 'week' || freshness === 'month';
 }
 
-/** Solid for this week and dashed for this month, as in the app's `FreshnessSymbol`. */
+/** A whole ring for this week and its lower half for this month, as in the app's `FreshnessSymbol`. */
 function drawRing(freshness: Freshness | null, discRadius: number, color: string): SVGElement[] {
   if (!hasRing(freshness)) return [];
   const r = discRadius + 1 + RING_WIDTH / 2;
+  const lowerHalf = `M${r} 0A${r} ${r} 0 0 1 ${-r} 0`;
+  const d = freshness === 'week' ? `${lowerHalf}A${r} ${r} 0 0 1 ${r} 0` : lowerHalf;
   return [
-    createSvgElement('circle', { r: r + RING_WIDTH / 2 + 1, fill: palette.ring }),
-    createSvgElement('circle', {
-      r,
-      fill: 'none',
-      stroke: color,
-      'stroke-width': RING_WIDTH,
-      pathLength: RING_DASH_COUNT,
-      'stroke-dasharray': freshness === 'month' ? '0.6 0.4' : 'none',
-    }),
+    createSvgElement('path', { class: 'ring ring-casing', d, 'stroke-width': RING_WIDTH + 1.5 }),
+    createSvgElement('path', { class: 'ring', d, stroke: color, 'stroke-width': RING_WIDTH }),
   ];
 }
 
@@ -85,7 +80,8 @@ export function drawSymbol(
   ];
   if ('count' in item) {
     parts.push(
-      createSvgElement('circle', { class: 'cluster', r: r - 0.5, stroke: color }),
+      createSvgElement('circle', { class: 'disc', r, fill: color }),
+      createSvgElement('circle', { r: r - 3, fill: 'white' }),
       createSvgElement('text', { y: 4.5, fill: color }, String(item.count)),
     );
   } else {
@@ -111,5 +107,6 @@ export function getSymbolBox(
   point: { x: number; y: number },
 ): Box {
   const size = 2 * (getRadius(item, isSelected) + 1 + (hasRing(item.freshness) ? RING_WIDTH : 0));
-  return { x: point.x, y: point.y - (isSelected ? SELECTED_LIFT : 0), width: size, height: size };
+  const lift = isSelected ? SELECTED_LIFT : 0;
+  return { x: point.x, y: point.y - lift, width: size, height: Math.max(size, 2 * lift) };
 }

@@ -30,9 +30,13 @@
   stroke-linejoin: round;
 }
 
-.pin .cluster {
-  fill: white;
-  stroke-width: 3;
+.pin .ring {
+  fill: none;
+  stroke-linecap: round;
+}
+
+.pin .ring-casing {
+  stroke: #7a4a10;
 }
 
 .pin text {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Freshness } from '../../../map/protocol';
+import type { Freshness } from '../../../domain/places/placeQuery';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { FreshnessSymbol } from './FreshnessSymbol';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import type { Freshness } from '../../../map/protocol';
+import Svg, { Circle, Path } from 'react-native-svg';
+import type { Freshness } from '../../../domain/places/placeQuery';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
 import { placeAppearance } from './placeAppearance';
@@ -10,19 +10,22 @@ interface FreshnessSymbolProps {
   size?: number;
 }
 
-/** A stocked-water pin as the map draws it: a solid ring, a dashed ring or no ring. */
+const LOWER_HALF_PATH = 'M17 0A17 17 0 0 1-17 0';
+const ringPaths = { week: `${LOWER_HALF_PATH}A17 17 0 0 1 17 0`, month: LOWER_HALF_PATH };
+
+/** A stocked-water pin as the map draws it: with a whole ring, half a ring or no ring. */
 export function FreshnessSymbol({ freshness, size = 28 }: FreshnessSymbolProps) {
   const { icon, color } = placeAppearance.stocked_water;
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg viewBox="-20 -20 40 40" width={size} height={size}>
         {freshness !== 'older' && (
-          <Circle
-            r={17}
+          <Path
+            d={ringPaths[freshness]}
             fill="none"
             stroke={colors.caution}
             strokeWidth={4}
-            strokeDasharray={freshness === 'month' ? [8.35, 5] : undefined}
+            strokeLinecap="round"
           />
         )}
         <Circle r={13} fill={color} stroke={colors.white} strokeWidth={2} />

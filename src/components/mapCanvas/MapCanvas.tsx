@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Position } from '../../../domain/geo/position';
-import type { MapBounds, MapInsets, MapPin, MapState, MapViewChange } from '../../../map/protocol';
+import type { BoundingBox } from '../../../domain/geo/boundingBox';
+import type { MapInsets, MapPin, MapState, MapViewChange } from '../../../map/protocol';
 import type { MapHostHandle } from '../../device/Device';
 import { useServices } from '../../hooks/useServices';
 import { colors } from '../../theme';
@@ -25,7 +26,7 @@ export interface MapCanvasHandle {
 interface MapCanvasProps extends Partial<Omit<MapState, 'insets'>> {
   ref?: Ref<MapCanvasHandle>;
   /** Fitted inside `insets` whenever it changes. Null fits the whole state. */
-  frame?: MapBounds | null;
+  frame?: BoundingBox | null;
   insets?: Partial<MapInsets>;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -56,7 +57,7 @@ export function MapCanvas({
   const { MapHost } = useServices().device;
   const hostRef = useRef<MapHostHandle>(null);
   const { hostKey, hasFailed, recordCrash, restartHost } = useHostRecovery();
-  const bounds = useShallow((value: MapBounds | null) => value)(frame);
+  const bounds = useShallow((value: BoundingBox | null) => value)(frame);
   const insets = { top: 0, right: 0, bottom: 0, left: 0, ...partialInsets };
   const state = { pins, selectedPinId, userFix, ring, insets, isInteractive };
   const [channel] = useState(() =>

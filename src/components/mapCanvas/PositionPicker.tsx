@@ -2,7 +2,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isInsideBoundary } from '../../../domain/geo/boundary';
+import { getCircleBox } from '../../../domain/geo/boundingBox';
 import type { Position } from '../../../domain/geo/position';
+import { stateBoundary } from '../../../region/boundary';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors, sizes, spacing } from '../../theme';
 import { Button } from '../common/Button';
@@ -11,7 +14,6 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { CenterPin } from './CenterPin';
-import { getRingBounds } from './mapBounds';
 import { MapCanvas, type MapCanvasHandle } from './MapCanvas';
 import { PositionSummary } from './PositionSummary';
 import { TownSearch } from './TownSearch';
@@ -19,7 +21,7 @@ import { TownSearch } from './TownSearch';
 interface PositionPickerProps {
   isVisible: boolean;
   title: string;
-  /** Null opens on the whole state, with no position chosen. */
+  /** Null, or a position outside the state, opens on the whole state with nothing chosen. */
   initialPosition: Position | null;
   onConfirm(position: Position): void;
   onClose(): void;
@@ -32,11 +34,10 @@ function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionP
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapCanvasHandle>(null);
-  const [position, setPosition] = useState(initialPosition);
-  const [frame] = useState(
-    () =>
-      initialPosition && getRingBounds({ center: initialPosition, radiusKm: INITIAL_RADIUS_KM }),
+  const [position, setPosition] = useState(() =>
+    initialPosition && isInsideBoundary(initialPosition, stateBoundary) ? initialPosition : null,
   );
+  const [frame] = useState(() => position && getCircleBox(position, INITIAL_RADIUS_KM));
 
   function movePin(center: Position, zoom?: number): void {
     setPosition(center);

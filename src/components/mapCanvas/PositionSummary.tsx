@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { formatPosition } from '../../../domain/format/formatNumber';
+import { isInsideBoundary } from '../../../domain/geo/boundary';
 import { getDistanceKm } from '../../../domain/geo/distance';
 import type { Position } from '../../../domain/geo/position';
+import { stateBoundary } from '../../../region/boundary';
+import { region } from '../../../region/region';
 import { towns } from '../../../region/towns';
 import { Column } from '../common/Column';
 import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
+
+/** Larger text would leave no room for the map. */
+const MAX_FONT_SCALE = 1.5;
 
 function findNearestTown(position: Position) {
   return towns.reduce((a, b) => (getDistanceKm(position, a) <= getDistanceKm(position, b) ? a : b));
@@ -14,16 +20,29 @@ function findNearestTown(position: Position) {
 
 export function PositionSummary({ position }: { position: Position | null }) {
   const { t } = useTranslation();
+  const isOutside = position !== null && !isInsideBoundary(position, stateBoundary);
+
+  function describePosition(): string {
+    if (!position) return t('mapCanvas.picker.noPosition');
+    if (isOutside) return t('mapCanvas.picker.outsideRegion', { region: region.name });
+    return t('mapCanvas.picker.nearTown', { town: findNearestTown(position).name });
+  }
+
   return (
     <Row gap={12}>
-      <IconDisc icon={position ? 'map-marker' : 'gesture-swipe'} />
+      <IconDisc
+        icon={position ? 'map-marker' : 'gesture-swipe'}
+        color={isOutside ? 'caution' : 'heading'}
+      />
       <Column gap={0} fills aria-live="polite">
-        <Text variant="cardTitle">
-          {position
-            ? t('mapCanvas.picker.nearTown', { town: findNearestTown(position).name })
-            : t('mapCanvas.picker.noPosition')}
+        <Text
+          variant="cardTitle"
+          color={isOutside ? 'caution' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {describePosition()}
         </Text>
-        <Text variant="supporting">
+        <Text variant="supporting" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {position ? formatPosition(position) : t('mapCanvas.picker.instructions')}
         </Text>
       </Column>

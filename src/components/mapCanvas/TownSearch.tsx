@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Town } from '../../../domain/geo/position';
-import { towns } from '../../../region/towns';
+import { searchTowns } from '../../services/places/searchTowns';
 import { colors, spacing } from '../../theme';
 import { Column } from '../common/Column';
 import { ListRow } from '../common/ListRow';
@@ -21,9 +21,7 @@ export function TownSearch({ onSelect, children }: TownSearchProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const results = towns
-    .filter(town => town.name.toLowerCase().includes(query.trim().toLowerCase()))
-    .slice(0, MAX_RESULT_COUNT);
+  const results = isSearching ? searchTowns(query, MAX_RESULT_COUNT) : [];
 
   function selectTown(town: Town): void {
     Keyboard.dismiss();

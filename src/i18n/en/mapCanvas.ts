@@ -22,8 +22,9 @@ export const mapCanvas = {
     county: '{{county}} County',
     noTown: 'No town by that name. Check the spelling, or try a town nearby.',
     noPosition: 'No spot chosen yet',
-    instructions: 'Drag the map under the pin, or tap a spot.',
+    instructions: 'Drag the map, or tap a spot.',
     nearTown: 'Near {{town}}',
+    outsideRegion: 'Outside {{region}}',
     confirm: 'Use this spot',
   },
 } as const;
