@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendarDate';
 import { timestampSchema } from '../dates/timestamp';
 
-export const MAX_ORDER_LINE_COUNT = 20;
+const MAX_ORDER_LINE_COUNT = 20;
 
 /** The server sets prices, totals and status, so it ignores any that a request carries. */
 export const orderRequestSchema = z.object({
@@ -75,4 +75,8 @@ export function toUnissuedLine(line: PricedLine): OrderLine {
 /** The first group of the id, which is short enough to read over the phone. */
 export function formatOrderNumber(orderId: string): string {
   return orderId.slice(0, 8).toUpperCase();
+}
+
+export function isRefundDue({ lines }: Pick<Order, 'lines'>): boolean {
+  return lines.some(line => line.refundStatus === 'due');
 }

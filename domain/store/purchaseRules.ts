@@ -90,3 +90,10 @@ export function checkLicensePurchase(
     ? { code: 'store_license_missing', values: { productName, licenseName: license.name } }
     : { code: 'store_license_unavailable', values: { productName } };
 }
+
+export function findCartViolations(products: readonly Product[], context: PurchaseContext) {
+  return products.flatMap(product => {
+    const violation = checkLicensePurchase(product, products, context);
+    return violation ? [{ product, violation }] : [];
+  });
+}

@@ -4,6 +4,7 @@ import type { Violation } from '../rules/violation';
 import type { Vehicle } from './vehicle';
 
 export const RENEWAL_WINDOW_DAYS = 60;
+const LAPSED_PROMPT_DAYS = 365;
 
 type Expiring = Pick<Vehicle, 'expires'>;
 
@@ -14,8 +15,10 @@ export function checkRenewal({ expires }: Expiring, today: CalendarDate): Violat
   return today < openingDate ? { code: 'vehicle_renewal_early', values: { openingDate } } : null;
 }
 
+/** Whether to prompt the owner. A long-lapsed vehicle has likely been sold, but can still renew. */
 export function isRenewalDue(vehicle: Expiring, today: CalendarDate): boolean {
-  return vehicle.expires !== null && checkRenewal(vehicle, today) === null;
+  if (vehicle.expires === null || checkRenewal(vehicle, today)) return false;
+  return today <= addDays(vehicle.expires, LAPSED_PROMPT_DAYS);
 }
 
 /** The term that a payment on `today` buys. An early renewal starts when the current term ends. */
@@ -26,4 +29,10 @@ export function getNextTerm({ expires }: Expiring, termMonths: number, today: Ca
   // Luxon clamps to the end of a shorter month, which is then already the term's last day.
   const end = anniversary.day === start.day ? anniversary.minus({ days: 1 }) : anniversary;
   return { validFrom, validTo: end.toFormat('yyyy-MM-dd') };
+}
+
+/** Drafts first, then the registration that ends soonest. */
+export function sortByExpiry<T extends Expiring>(vehicles: readonly T[]): T[] {
+  const getExpiryMs = ({ expires }: T) => (expires === null ? 0 : Date.parse(expires));
+  return [...vehicles].sort((first, second) => getExpiryMs(first) - getExpiryMs(second));
 }

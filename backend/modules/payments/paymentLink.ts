@@ -7,7 +7,10 @@ export function signPaymentLink(secret: string, orderId: string, amount: number)
   return createHmac('sha256', key).update(`pay:${orderId}:${amount}`).digest('hex');
 }
 
-export function buildPaymentUrl(settings: Settings, { id, total }: { id: string; total: number }) {
+export function buildPaymentUrl(
+  settings: Pick<Settings, 'PAYMENT_PAGE_URL' | 'PAYMENT_NOTICE_SECRET'>,
+  { id, total }: { id: string; total: number },
+) {
   const url = new URL(settings.PAYMENT_PAGE_URL);
   url.searchParams.set('orderId', id);
   url.searchParams.set('amount', String(total));

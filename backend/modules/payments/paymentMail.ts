@@ -1,6 +1,6 @@
 import { formatDate, formatDateTime } from '../../../domain/format/formatDate';
 import { formatMoney } from '../../../domain/format/formatNumber';
-import { formatOrderNumber, type OrderLine } from '../../../domain/store/order';
+import { formatOrderNumber, isRefundDue, type OrderLine } from '../../../domain/store/order';
 import { region } from '../../../region/region';
 import type { ServerContext } from '../../context';
 import { enqueueMail } from '../../mail/enqueueMail';
@@ -38,8 +38,7 @@ async function mailBuyer(context: ServerContext, order: LockedOrder, topic: stri
 }
 
 export function mailReceipt(context: ServerContext, order: LockedOrder & OrderWithLines) {
-  const isRefundDue = order.lines.some(line => line.refundStatus === 'due');
-  const topic = isRefundDue ? 'A refund is due' : 'Your receipt';
+  const topic = isRefundDue(order) ? 'A refund is due' : 'Your receipt';
   return mailBuyer(context, order, topic, formatReceipt(context.settings, order));
 }
 

@@ -1,1 +1,32 @@
-export const wallet = {} as const;
+export const wallet = {
+  title: 'Wallet',
+  store: 'Store',
+  emptyTitle: 'No licenses yet — visit the store',
+  emptyMessage: 'What you buy stays on this phone, ready to show with no signal.',
+  signInTitle: 'Your licenses, with or without signal',
+  signInMessage: 'Sign in to carry your licenses and permits on this phone.',
+  groups: { active: 'Active', upcoming: 'Upcoming', expired: 'Past', revoked: 'Past' },
+  statuses: { active: 'Active', upcoming: 'Upcoming', expired: 'Expired', revoked: 'Revoked' },
+  validity: {
+    active: 'Valid through {{to}}',
+    upcoming: 'Not valid until {{from}}',
+    expired: 'Ended {{to}}',
+    revoked: 'No longer valid',
+  },
+  limit: 'Limit {{harvestLimit}}',
+  activeLicenses: 'Active licenses',
+  noActiveTitle: 'No active licenses',
+  noActiveMessage: 'Get one in about a minute',
+  detail: {
+    titles: { license: 'License', permit: 'Permit', registration: 'Registration' },
+    issuer: 'State of {{regionName}}',
+    qrCode: 'QR code of {{number}}',
+    holder: 'Holder',
+    dob: 'Date of birth',
+    validFrom: 'Valid from',
+    validTo: 'Valid to',
+    harvestLimit: 'Harvest limit',
+    wardenHint: 'The agency signed this code. A warden can check it with no signal.',
+    notFound: 'This license is not in your wallet',
+  },
+} as const;

@@ -1,7 +1,8 @@
 import type { ScreenRegistry } from '../../navigation/ScreenRegistry';
+import { LicenseDetailScreen } from './LicenseDetailScreen';
 
 export type WalletParams = {
   LicenseDetail: { licenseId: string };
 };
 
-export const walletScreens: Partial<ScreenRegistry<WalletParams>> = {};
+export const walletScreens: ScreenRegistry<WalletParams> = { LicenseDetail: LicenseDetailScreen };

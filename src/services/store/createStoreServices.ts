@@ -1,15 +1,71 @@
 import { licenseRoutes } from '../../../domain/licenses/routes';
+import type { Order } from '../../../domain/store/order';
+import { storeRoutes } from '../../../domain/store/routes';
+import { combineSubscriptions } from '../combineSubscriptions';
 import type { CoreServices } from '../createCoreServices';
 import { createResource } from '../createResource';
+import { upsertRecord } from '../upsertRecord';
 import type { VehicleServices } from '../vehicles/createVehicleServices';
+import { createCart } from './createCart';
+import { createCheckout } from './createCheckout';
+import { createOrderTracker } from './createOrderTracker';
+
+const PRODUCTS_STALE_TIME_MS = 60_000;
 
 export type StoreServices = ReturnType<typeof createStoreServices>;
 
-export function createStoreServices(core: CoreServices, _vehicles: VehicleServices) {
+export function createStoreServices(core: CoreServices, vehicles: VehicleServices) {
+  const products = createResource(core, {
+    name: 'products',
+    medium: 'files',
+    route: storeRoutes.listProducts,
+    staleTimeMs: PRODUCTS_STALE_TIME_MS,
+  });
   const licenses = createResource(core, {
     name: 'licenses',
     medium: 'files',
     route: licenseRoutes.listLicenses,
   });
-  return { licenses, start: () => core.subscribeToSync(licenses.prefetch) };
+  const orders = createResource(core, {
+    name: 'orders',
+    medium: 'files',
+    route: storeRoutes.listOrders,
+  });
+  const cart = createCart(core);
+
+  /** Downloads what a settled order changed, so that its receipt never precedes its license. */
+  async function applySettlement({ status, lines }: Order): Promise<void> {
+    const isPaid = status === 'paid';
+    await Promise.all([
+      isPaid && cart.removeProducts(lines.map(line => line.productId)),
+      isPaid && licenses.refresh(),
+      lines.some(line => line.vehicleId) && vehicles.list.refresh(),
+    ]);
+  }
+
+  async function applyOrder(order: Order): Promise<void> {
+    if (order.status !== 'pending') await applySettlement(order);
+    const isSameUser = core.session.state.getState().user?.id === order.userId;
+    const cachedOrder = orders.getData()?.find(({ id }) => id === order.id);
+    if (isSameUser && cachedOrder?.status !== order.status) {
+      await orders.updateData(current => upsertRecord(current, order));
+    }
+  }
+
+  const orderTracker = createOrderTracker(core, applyOrder);
+
+  return {
+    products,
+    licenses,
+    orders,
+    cart,
+    orderTracker,
+    checkout: createCheckout(core, orderTracker),
+    start: () =>
+      combineSubscriptions([
+        cart.start(),
+        orderTracker.start(),
+        core.subscribeToSync(licenses.prefetch),
+      ]),
+  };
 }

@@ -1,0 +1,83 @@
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { propulsions, vehicleTypes, type VehicleDetails } from '../../../domain/vehicles/vehicle';
+import type { VehicleFormValues } from '../../../domain/vehicles/vehicleForm';
+import { FormChoiceField } from '../form/FormChoiceField';
+import { FormTextField } from '../form/FormTextField';
+import { getSerialLabel, vehicleIcons } from './describeVehicle';
+
+interface VehicleFieldsProps {
+  form: UseFormReturn<VehicleFormValues, unknown, VehicleDetails>;
+}
+
+export function VehicleFields({ form }: VehicleFieldsProps) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+  const isBoat = type === 'boat';
+  const nameProps = {
+    control,
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    enterKeyHint: 'next',
+  } as const;
+  return (
+    <>
+      <FormChoiceField
+        control={control}
+        name="type"
+        label={t('vehicles.fields.type')}
+        options={vehicleTypes.map(value => ({
+          value,
+          label: t(`vehicles.types.${value}`),
+          icon: vehicleIcons[value],
+        }))}
+      />
+      <FormTextField
+        {...nameProps}
+        name="make"
+        label={t('vehicles.fields.make')}
+        onSubmitEditing={() => form.setFocus('model')}
+      />
+      <FormTextField
+        {...nameProps}
+        name="model"
+        label={t('vehicles.fields.model')}
+        onSubmitEditing={() => form.setFocus('year')}
+      />
+      <FormTextField
+        control={control}
+        name="year"
+        label={t('vehicles.fields.year')}
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="serial"
+        label={getSerialLabel(type)}
+        hint={t(isBoat ? 'vehicles.form.hullHint' : 'vehicles.form.vinHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {isBoat && (
+        <>
+          <FormTextField
+            control={control}
+            name="lengthFt"
+            label={t('vehicles.fields.lengthFt')}
+            inputMode="decimal"
+          />
+          <FormChoiceField
+            control={control}
+            name="propulsion"
+            label={t('vehicles.fields.propulsion')}
+            options={propulsions.map(value => ({
+              value,
+              label: t(`vehicles.propulsions.${value}`),
+            }))}
+          />
+        </>
+      )}
+    </>
+  );
+}
