@@ -3,11 +3,18 @@ import type { DataContext } from '../../backend/context';
 import type { Place, Stocking } from '../../domain/places/place';
 
 export const AUGUSTA = { lat: 44.3106, lng: -69.7795 };
+export const GREENVILLE = { lat: 45.4595, lng: -69.5906 };
 
 const KM_PER_DEGREE_LATITUDE = 111.195;
 
 export function offsetNorth(origin, distanceKm: number) {
   return { lat: origin.lat + distanceKm / KM_PER_DEGREE_LATITUDE, lng: origin.lng };
+}
+
+/** A straight reach of about 60 km from west to east, with vertices only at its ends. */
+export function buildRiverGeometry(midpoint) {
+  const coordinates = [-0.377, 0.377].map(lngOffset => [midpoint.lng + lngOffset, midpoint.lat]);
+  return { type: 'LineString', coordinates };
 }
 
 type PlaceOverrides = Partial<Omit<Place, 'stockings'>> & { stockings?: Partial<Stocking>[] };
