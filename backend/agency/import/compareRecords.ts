@@ -25,23 +25,9 @@ function keepAbsentColumns<Value extends object>(job: ImportJob, stored: Value, 
   return { ...record, ...Object.fromEntries(keptEntries) };
 }
 
-/** Records the removals, or a note that `missingRecords` stay, and returns those to withdraw. */
-export function selectRemovals<Value>(
-  { options, summary }: ImportJob,
-  missingRecords: Value[],
-  { noun, describeRecord }: Pick<Comparison<Value>, 'noun' | 'describeRecord'>,
-): Value[] {
-  if (options.mode === 'replace') {
-    for (const record of missingRecords) {
-      summary.changes.push({ action: 'removed', noun, description: describeRecord(record) });
-    }
-    return missingRecords;
-  }
-  if (missingRecords.length > 0) {
-    const countText = formatCount(missingRecords.length, noun);
-    summary.notes.push(`Kept ${countText} that the file lacks (--replace would not).`);
-  }
-  return [];
+export function noteKeptRecords({ summary }: ImportJob, recordCount: number, noun: string): void {
+  if (recordCount === 0) return;
+  summary.notes.push(`Kept ${formatCount(recordCount, noun)} that the file lacks (see --replace).`);
 }
 
 /** Compares by id, records each change in the summary, and returns what to write. */
@@ -73,6 +59,12 @@ export function compareRecords<Value extends { id: string | number }>(
   }
 
   const missingRecords = [...unmatchedById.values()].filter(isRemovable);
-  const idsToRemove = selectRemovals(job, missingRecords, comparison).map(({ id }) => id);
-  return { recordsToSave, idsToRemove };
+  if (job.options.mode !== 'replace') {
+    noteKeptRecords(job, missingRecords.length, noun);
+    return { recordsToSave, idsToRemove: [] };
+  }
+  for (const record of missingRecords) {
+    job.summary.changes.push({ action: 'removed', noun, description: describeRecord(record) });
+  }
+  return { recordsToSave, idsToRemove: missingRecords.map(({ id }) => id) };
 }

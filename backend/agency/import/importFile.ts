@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import { getToday, type DataContext } from '../../context';
-import { lockPublications, logPublication } from '../../modules/publications/service';
+import { logPublication, runPublication } from '../../modules/publications/service';
 import { AgencyError } from '../AgencyError';
 import { describeChangeCounts } from './describeSummary';
 import { importers } from './importers';
@@ -30,7 +30,7 @@ function createSummary({ headers, columnIndexes, records }: Table<string>): Impo
   };
 }
 
-/** Publishes all of the file or none of it. A dry run does the same work and rolls it back. */
+/** Publishes all of the file or none of it. */
 export async function importFile(
   context: DataContext,
   options: ImportOptions,
@@ -40,22 +40,18 @@ export async function importFile(
   const summary = createSummary(table);
   const dateOptions = { today: getToday(context), dateOrder: options.dateOrder };
 
-  const transaction = await context.db.startTransaction().execute();
-  const job = { ...context, db: transaction, options, dateOptions, table, summary };
   try {
-    await lockPublications(transaction);
-    await importer.importTable(job);
-    if (summary.changes.length > 0) {
-      await logPublication(job, {
+    await runPublication(context, options, async transactionContext => {
+      await importer.importTable({ ...transactionContext, options, dateOptions, table, summary });
+      if (summary.changes.length === 0) return;
+      await logPublication(transactionContext, {
         kind: options.kind,
         source: basename(options.filePath),
         summary: describeChangeCounts(summary.changes),
       });
-    }
+    });
   } catch (error) {
-    await transaction.rollback().execute();
     throw error instanceof AgencyError ? new ImportError(error, summary) : error;
   }
-  await (options.isDryRun ? transaction.rollback() : transaction.commit()).execute();
   return summary;
 }

@@ -1,8 +1,36 @@
-import { toAnyOf, upsertRecords } from '../bulkQueries';
+import type { Course } from '../../../../domain/courses/course';
+import { cancelCourse } from '../../../modules/courses/cancelCourse';
+import { promoteWaitlisted } from '../../../modules/courses/promoteWaitlisted';
+import { AgencyError } from '../../AgencyError';
+import { formatCount } from '../../formatCount';
+import { upsertRecords } from '../bulkQueries';
 import { compareRecords } from '../compareRecords';
-import type { Importer } from '../ImportJob';
-import { parseUniqueRows } from '../parseRows';
+import type { Importer, ImportJob } from '../ImportJob';
+import { parseUniqueRows, SkippedRow } from '../parseRows';
 import { courseColumns, loadCourseRowParser, type CourseField } from './parseCourseRow';
+
+function describeCourse({ title, id }: Course): string {
+  return `${title} (${id})`;
+}
+
+/** Emails cannot be taken back, so a row that is merely missing never cancels people's seats. */
+function assertNoParticipants(removedCourses: Course[]): void {
+  const bookedCourses = removedCourses.filter(course => course.seatsTaken > 0);
+  if (bookedCourses.length === 0) return;
+  throw new AgencyError(
+    'The file lacks courses that have participants. Restore the rows, or use cancel-course first.',
+    bookedCourses.map(describeCourse),
+  );
+}
+
+async function updateParticipants(job: ImportJob, course: Course): Promise<void> {
+  const promotedCount = await promoteWaitlisted(job, course.id);
+  if (promotedCount > 0) {
+    job.summary.notes.push(
+      `${describeCourse(course)}: the waitlist gets ${formatCount(promotedCount, 'seat')}.`,
+    );
+  }
+}
 
 export const courseImporter: Importer<CourseField> = {
   columns: courseColumns,
@@ -12,39 +40,37 @@ export const courseImporter: Importer<CourseField> = {
     const now = job.getCurrentTime().toISOString();
     const parseCourseRow = await loadCourseRowParser(job);
     // Locked, so that no seat is taken between the capacity check and the commit.
-    const storedCourses = await db
+    const storedRecords = await db
       .selectFrom('courses')
       .selectAll()
       .orderBy('id')
       .forUpdate()
       .execute();
-    const storedById = new Map(storedCourses.map(course => [course.id, course]));
+    const storedById = new Map(storedRecords.map(course => [course.id, course]));
 
-    const fileRecords = parseUniqueRows(job, 'code', row => {
+    const fileRecords = parseUniqueRows<CourseField, Course>(job, 'code', row => {
       const course = parseCourseRow(row);
-      const stored = storedById.get(course.id);
-      if (stored && course.capacity < stored.seatsTaken) {
-        throw row.createError(`${stored.seatsTaken} seats are already taken`, 'capacity');
+      const { seatsTaken = 0, cancelledAt = null } = storedById.get(course.id) ?? {};
+      if (cancelledAt) return new SkippedRow('canceled; a new session needs a new code');
+      if (course.capacity < seatsTaken) {
+        throw row.createError(`${seatsTaken} seats are already taken`, 'capacity');
       }
-      if (stored?.cancelledAt)
-        job.summary.notes.push(
-          `${course.id} was cancelled, and stays so. To offer it again, give it a new code.`,
-        );
-      return course;
+      return { ...course, seatsTaken, cancelledAt };
     });
 
-    const { recordsToSave, idsToRemove } = compareRecords<(typeof fileRecords)[number]>(job, {
+    const { recordsToSave, idsToRemove } = compareRecords(job, {
       noun: 'course',
-      describeRecord: ({ title, id }) => `${title} (${id})`,
+      describeRecord: describeCourse,
       fileRecords,
-      storedRecords: storedCourses,
-      isRemovable: ({ id, start }) => start > now && !storedById.get(id)?.cancelledAt,
+      storedRecords,
+      isRemovable: course => course.start > now && !course.cancelledAt,
     });
+    assertNoParticipants(idsToRemove.flatMap(id => storedById.get(id) ?? []));
     await upsertRecords(db, 'courses', 'id', recordsToSave);
-    await db
-      .updateTable('courses')
-      .set({ cancelledAt: now })
-      .where('id', '=', toAnyOf(idsToRemove))
-      .execute();
+    for (const course of recordsToSave) {
+      const stored = storedById.get(course.id);
+      if (stored && course.start > now) await updateParticipants(job, course);
+    }
+    for (const courseId of idsToRemove) await cancelCourse(job, courseId);
   },
 };

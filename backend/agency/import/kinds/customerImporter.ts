@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
+import { getCustomerIdKey } from '../../../modules/accounts/customerRecords';
 import { toAnyOf, upsertRecords } from '../bulkQueries';
 import { compareRecords } from '../compareRecords';
 import type { Importer } from '../ImportJob';
@@ -9,8 +11,8 @@ import { parseCode, parseLine, parseProperName } from '../values/parseText';
 import { ValueError } from '../values/ValueError';
 
 const columns = {
-  id: {
-    headers: ['Customer ID', 'Customer Number', 'Customer No.', 'MOSES ID'],
+  customerId: {
+    headers: ['Customer ID', 'Customer Number', 'Customer No.'],
     fallbackHeaders: ['ID'],
     isRequired: true,
   },
@@ -20,6 +22,17 @@ const columns = {
 } satisfies Columns<string>;
 
 const emailSchema = z.email();
+
+function parseCustomerId(text: string): string {
+  const customerId = parseCode(text);
+  if (/^PW\d+$/.test(getCustomerIdKey(customerId))) {
+    throw new ValueError('has the form PW-NUMBER, which only Pinewater itself issues');
+  }
+  if (/^\d[.,]\d+E\+\d+$/.test(customerId)) {
+    throw new ValueError('was shortened by Excel; format the column as Text');
+  }
+  return customerId;
+}
 
 function parseEmail(text: string): string {
   const email = parseLine(text).toLowerCase();
@@ -32,31 +45,31 @@ export const customerImporter: Importer<keyof typeof columns> = {
 
   async importTable(job) {
     const parseBirthDate = createBirthDateParser(job.dateOptions);
-    const fileRecords = parseUniqueRows(job, 'id', row => ({
-      id: row.readRequired('id', parseCode),
-      surname: row.readRequired('surname', parseProperName),
-      dob: row.readRequired('dob', parseBirthDate),
-      email: row.readOptional('email', parseEmail),
-    }));
+    const fileRecords = parseUniqueRows(job, 'customerId', row => {
+      const customerId = row.readRequired('customerId', parseCustomerId);
+      return {
+        id: getCustomerIdKey(customerId),
+        customerId,
+        surname: row.readRequired('surname', parseProperName),
+        dob: row.readRequired('dob', parseBirthDate),
+        email: row.readOptional('email', parseEmail),
+      };
+    });
 
-    // Only the file's own records are loaded: the others own licenses, and are never removed.
+    // Only the file's own records are loaded: the others hold licenses, and are never removed.
+    const customerIdKey = sql<string>`upper(translate(customer_id, ' -', ''))`;
     const storedRecords = await job.db
       .selectFrom('customerRecords')
-      .select(['customerId as id', 'surname', 'dob', 'email'])
-      .where('customerId', '=', toAnyOf(fileRecords.map(({ id }) => id)))
-      .$narrowType<{ id: string }>()
+      .select([customerIdKey.as('id'), 'customerId', 'surname', 'dob', 'email'])
+      .where(customerIdKey, '=', toAnyOf(fileRecords.map(({ id }) => id)))
       .execute();
     const { recordsToSave } = compareRecords(job, {
       noun: 'customer',
-      describeRecord: ({ id }) => id,
+      describeRecord: ({ customerId, id }) => customerId ?? id,
       fileRecords,
       storedRecords,
     });
-    await upsertRecords(
-      job.db,
-      'customerRecords',
-      'customerId',
-      recordsToSave.map(({ id, ...customer }) => ({ customerId: id, ...customer })),
-    );
+    const customers = recordsToSave.map(({ id, ...customer }) => customer);
+    await upsertRecords(job.db, 'customerRecords', 'customerId', customers);
   },
 };

@@ -1,25 +1,18 @@
 import { hash } from 'node:crypto';
+import { splitWords } from '../../../../domain/text/normalizeText';
 
 const MAX_SLUG_LENGTH = 48;
 
-function splitIntoWords(text: string): string[] {
-  const folded = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '');
-  return folded.match(/[\p{L}\d]+/gu) ?? [];
-}
-
 /** Equal for spellings that differ only in case, accents, spacing, punctuation or "St."/"Saint". */
 export function toMatchKey(text: string): string {
-  return splitIntoWords(text)
+  return splitWords(text)
     .map(word => (word === 'saint' ? 'st' : word))
     .join('');
 }
 
 /** A readable id, such as `lower-range-pond-poland`, that depends on `text` alone. */
 export function createSlug(text: string): string {
-  const slug = splitIntoWords(text).join('-');
+  const slug = splitWords(text).join('-');
   const shortSlug = slug.replace(/[^a-z\d-]/g, '').slice(0, MAX_SLUG_LENGTH);
   if (slug && shortSlug === slug) return slug;
   return `${shortSlug}-${hash('sha256', slug).slice(0, 8)}`.replace(/^-+/, '');

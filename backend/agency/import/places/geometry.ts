@@ -17,7 +17,9 @@ const polygonSchema = z.array(z.array(vertexSchema).min(4)).min(1);
 
 export const featureGeometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: vertexSchema }),
-  z.object({ type: z.literal('MultiPoint'), coordinates: z.tuple([vertexSchema]) }),
+  z
+    .object({ type: z.literal('MultiPoint'), coordinates: z.tuple([vertexSchema]) })
+    .transform(({ coordinates }) => ({ type: 'Point' as const, coordinates: coordinates[0] })),
   z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
   z.object({ type: z.literal('MultiLineString'), coordinates: z.array(lineSchema).min(1) }),
   z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),

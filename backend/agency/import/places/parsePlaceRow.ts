@@ -67,19 +67,12 @@ function readFeatureLocation(row: Row<PlaceField>): {
   const { data: shape } = featureGeometrySchema.safeParse(row.record.geometry);
   if (!shape) throw row.createError('its geometry is not one valid point, line or area');
 
-  const isPoint = shape.type === 'Point' || shape.type === 'MultiPoint';
-  const vertices =
-    shape.type === 'Point'
-      ? [shape.coordinates]
-      : isPoint
-        ? shape.coordinates
-        : getPaths(shape).flat();
+  const isPoint = shape.type === 'Point';
+  const vertices = isPoint ? [shape.coordinates] : getPaths(shape).flat();
   if (vertices.some(vertex => vertex.some(degrees => Math.abs(degrees) > 180))) {
     throw row.createError('its coordinates are not degrees; export the layer in WGS 84');
   }
-  const position = isPoint
-    ? toPosition(shape.type === 'Point' ? shape.coordinates : shape.coordinates[0])
-    : findPin(shape);
+  const position = isPoint ? toPosition(shape.coordinates) : findPin(shape);
   const error = findPositionError(position);
   if (error) throw row.createError(error);
   return { position, geometry: isPoint ? null : shape };

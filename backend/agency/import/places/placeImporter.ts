@@ -1,83 +1,18 @@
-import { getDistanceKm } from '../../../../domain/geo/distance';
-import { findNearestPoint } from '../../../../domain/geo/nearestPoint';
-import type { Position } from '../../../../domain/geo/position';
 import { placeTypes, type PlaceType } from '../../../../domain/places/place';
 import { AgencyError } from '../../AgencyError';
 import { formatCount } from '../../formatCount';
-import { groupBy, type NonEmptyArray } from '../collections';
+import { noteKeptRecords } from '../compareRecords';
 import type { Importer, ImportJob } from '../ImportJob';
 import { parseRows } from '../parseRows';
 import { assignPlaces, type Assignment } from './assignPlaces';
-import { findPin, mergeGeometries } from './geometry';
-import { matchPlace } from './matchPlace';
-import {
-  createPlaceRowParser,
-  placeColumns,
-  type PlaceField,
-  type PlaceRow,
-} from './parsePlaceRow';
-import { hasTown, PlaceIndex } from './PlaceIndex';
+import { createPlaceRowParser, placeColumns, type PlaceField } from './parsePlaceRow';
+import { PlaceIndex } from './PlaceIndex';
 import { isWaterType, loadPlaceRecords, selectComparable, type PlaceRecord } from './PlaceRecord';
+import { describeSimilarAreas, groupIntoSites, locateRow, type PlaceSite } from './placeSites';
 import { loadPlaceIds, prunePlaces } from './prunePlaces';
 import { launchColumns } from './readLaunch';
 import { savePlaces } from './savePlaces';
-import { addAliases, applySite, listDistinct } from './updatePlace';
-
-/** How far from a shape the pin of the water that it outlines may lie. */
-const MAX_PIN_OFFSET_KM = 2;
-
-type LocatedRow = PlaceRow & { position: Position; isKnownPin: boolean };
-type PlaceSite = ReturnType<typeof mergeRows>;
-
-/** The known water of this name on which the row's shape lies, preferring one in the row's town. */
-function findOutlinedWater(index: PlaceIndex, { name, town, geometry }: PlaceRow) {
-  if (!geometry) return undefined;
-  const getOffsetKm = (place: PlaceRecord) =>
-    getDistanceKm(place, findNearestPoint(place, geometry));
-  const waters = index
-    .findByName(name)
-    .filter(place => isWaterType(place.type) && getOffsetKm(place) <= MAX_PIN_OFFSET_KM)
-    .sort((a, b) => getOffsetKm(a) - getOffsetKm(b));
-  return waters.find(place => town && hasTown(place, town)) ?? waters[0];
-}
-
-/** A row without a position, or with a known water's shape, takes the known place's pin. */
-function locateRow(index: PlaceIndex, placeRow: PlaceRow): LocatedRow {
-  const { row, position } = placeRow;
-  const knownPlace = position ? findOutlinedWater(index, placeRow) : matchPlace(index, placeRow);
-  if (typeof knownPlace === 'string') {
-    throw row.createError(`it has no position, and ${knownPlace}`, 'latitude', 'longitude');
-  }
-  const { lat, lng } = knownPlace ?? (position as Position);
-  return { ...placeRow, position: { lat, lng }, isKnownPin: knownPlace !== undefined };
-}
-
-/** Parcels of one name are one place. Waters share names, so theirs need a town or a code too. */
-function getSiteKey(type: PlaceType, row: LocatedRow): string {
-  const { name, town, code, geometry, position, isKnownPin } = row;
-  const nameKey = name.toLowerCase();
-  if (geometry && !isWaterType(type)) return nameKey;
-  if (geometry && !isKnownPin && (town || code)) return [nameKey, town, code].join('\n');
-  return [nameKey, position.lat, position.lng].join('\n');
-}
-
-function mergeRows(rows: NonEmptyArray<LocatedRow>) {
-  const [{ name, position, isKnownPin }] = rows;
-  const geometry = mergeGeometries(rows.flatMap(row => row.geometry ?? []));
-  const findValue = (key: 'county' | 'hours' | 'phone') =>
-    rows.find(row => row[key])?.[key] ?? null;
-  return {
-    name,
-    geometry,
-    position: geometry && rows.length > 1 && !isKnownPin ? findPin(geometry) : position,
-    towns: listDistinct(rows.map(row => row.town)),
-    codes: listDistinct(rows.map(row => row.code)),
-    county: findValue('county'),
-    hours: findValue('hours'),
-    phone: findValue('phone'),
-    amenities: [...new Set(rows.flatMap(row => row.amenities))],
-  };
-}
+import { addAliases, applySite } from './updatePlace';
 
 function applyAssignment(
   job: ImportJob<PlaceField>,
@@ -102,19 +37,21 @@ function applyAssignment(
   if (hasColumn('amenities') || site.amenities.length > 0) place.amenities = site.amenities;
 }
 
-/** Returns `places` without the unlisted ones. A water that has stockings always stays. */
+/** Returns `places` without the unlisted ones, except those that have stockings or laws. */
 async function removeUnlisted(
-  job: ImportJob,
+  { db, summary }: ImportJob,
   places: PlaceRecord[],
   unlistedPlaces: PlaceRecord[],
 ) {
-  const stockedIds = await loadPlaceIds(job.db, 'stockings');
+  const stockedIds = await loadPlaceIds(db, 'stockings');
   for (const place of unlistedPlaces) place.listedType = null;
-  return prunePlaces(
-    job.db,
-    places,
-    new Set(unlistedPlaces.filter(({ id }) => !stockedIds.has(id))),
-  );
+  const unstockedPlaces = new Set(unlistedPlaces.filter(({ id }) => !stockedIds.has(id)));
+  const remainingPlaces = await prunePlaces(db, places, unstockedPlaces);
+  const keptCount = unlistedPlaces.length - (places.length - remainingPlaces.length);
+  if (keptCount > 0) {
+    summary.notes.push(`Kept ${formatCount(keptCount, 'place')} that stockings or laws refer to.`);
+  }
+  return remainingPlaces;
 }
 
 export const placeImporter: Importer<PlaceField> = {
@@ -133,7 +70,8 @@ export const placeImporter: Importer<PlaceField> = {
     const index = new PlaceIndex(selectComparable(places, type));
     const parsePlaceRow = createPlaceRowParser(type);
     const rows = parseRows(job, row => locateRow(index, parsePlaceRow(row)));
-    const sites = [...groupBy(rows, row => getSiteKey(type, row)).values()].map(mergeRows);
+    const sites = groupIntoSites(rows, type);
+    job.summary.notes.push(...describeSimilarAreas(sites));
 
     const assignments = assignPlaces(places, sites, type);
     for (const assignment of assignments) applyAssignment(job, type, assignment);
@@ -143,13 +81,9 @@ export const placeImporter: Importer<PlaceField> = {
       place =>
         !listedPlaces.has(place) && (isWaterType(type) ? place.listedType : place.type) === type,
     );
-    if (mode === 'replace') {
-      places = await removeUnlisted(job, places, unlistedPlaces);
-    } else if (unlistedPlaces.length > 0) {
-      job.summary.notes.push(
-        `Kept ${formatCount(unlistedPlaces.length, 'place')} that the file lacks (--replace would not).`,
-      );
-    }
+    if (mode === 'replace') places = await removeUnlisted(job, places, unlistedPlaces);
+    else noteKeptRecords(job, unlistedPlaces.length, 'place');
+
     const savedIds = await savePlaces(job, storedPlaces, places);
     job.summary.unchangedCount = [...listedPlaces].filter(({ id }) => !savedIds.has(id)).length;
   },

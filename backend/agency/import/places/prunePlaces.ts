@@ -7,19 +7,19 @@ export async function loadPlaceIds(db: Database, tableName: 'stockings' | 'lawSe
 }
 
 /**
- * Returns `places` without those of `unstockedPlaces` that nothing else publishes. A water that a
- * places file lists, or that a law names, stays under that type.
+ * Returns `places` without those of `candidates` that nothing else publishes. One that a places
+ * file lists, or that a law names, stays under the type that this gives it.
  */
 export async function prunePlaces(
   db: Database,
   places: PlaceRecord[],
-  unstockedPlaces: Set<PlaceRecord>,
+  candidates: Set<PlaceRecord>,
 ): Promise<PlaceRecord[]> {
   const lawPlaceIds = await loadPlaceIds(db, 'lawSectionPlaces');
   return places.flatMap(place => {
-    if (!unstockedPlaces.has(place)) return [place];
-    const hasSpecialLaw = isWaterType(place.type) && lawPlaceIds.has(place.id);
-    const type = place.listedType ?? (hasSpecialLaw ? 'special_law_water' : null);
-    return type ? [{ ...place, type }] : [];
+    if (!candidates.has(place)) return [place];
+    if (place.listedType) return [{ ...place, type: place.listedType }];
+    if (!lawPlaceIds.has(place.id)) return [];
+    return [{ ...place, type: isWaterType(place.type) ? 'special_law_water' : place.type }];
   });
 }

@@ -1,10 +1,8 @@
-import { existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { formatNumber } from '../../../../domain/format/formatNumber';
 import { AgencyError } from '../../AgencyError';
 import { formatCount } from '../../formatCount';
-import { formatCsv } from '../../formatCsv';
+import { chooseUnusedCsvPath, writeCsvFile } from '../../csvFile';
 import { truncateList } from '../describeSummary';
 import type { ImportJob } from '../ImportJob';
 import type { UnmatchedWater } from './matchWaters';
@@ -26,14 +24,6 @@ export function createUnmatchedError(unmatchedWaters: UnmatchedWater[]): AgencyE
   );
 }
 
-/** Never an existing file, in which the clerk may have begun corrections. */
-function chooseOutputPath(directory: string, sourcePath: string): string {
-  const basePath = join(directory, `${parse(sourcePath).name}-unmatched`);
-  let outputPath = `${basePath}.csv`;
-  for (let suffix = 2; existsSync(outputPath); suffix++) outputPath = `${basePath}-${suffix}.csv`;
-  return outputPath;
-}
-
 /** Writes the rows' recognized columns as a file that can be corrected and imported. */
 export async function skipUnmatchedRows(
   { table, options, summary }: ImportJob,
@@ -52,11 +42,12 @@ export async function skipUnmatchedRows(
 
   const usedIndexes = [...table.columnIndexes.values()].sort((a, b) => a - b);
   const selectUsedCells = (cells: string[]) => usedIndexes.map(index => cells[index] ?? '');
-  const outputPath = chooseOutputPath(directory, options.filePath);
-  const csv = formatCsv([
+  const outputPath = chooseUnusedCsvPath(
+    join(directory, `${parse(options.filePath).name}-unmatched`),
+  );
+  await writeCsvFile(outputPath, [
     [...selectUsedCells(table.headers), 'Source Row', 'Problem'],
     ...entries.map(({ cells, number, reason }) => [...selectUsedCells(cells), number, reason]),
   ]);
-  await writeFile(outputPath, csv, { flag: 'wx' });
-  summary.notes.push(`The unmatched rows are in ${outputPath}`);
+  summary.notes.push(`Correct the unmatched rows in ${outputPath} and import it with --add.`);
 }

@@ -1,6 +1,11 @@
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { stringify } from 'csv-stringify/sync';
 
 export type CsvValue = string | number | null;
+
+/** Reports hold personal data. */
+export const OWNER_ONLY_FILE_MODE = 0o600;
 
 /** Spreadsheets skip leading white space, and read the full-width signs as formulas too. */
 const FORMULA_START_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
@@ -19,4 +24,15 @@ export function formatCsv(rows: CsvValue[][]): string {
     quoted_match: /[;\t\r\n]/,
     cast: { string: escapeFormula },
   });
+}
+
+export function writeCsvFile(filePath: string, rows: CsvValue[][]): Promise<void> {
+  return writeFile(filePath, formatCsv(rows), { mode: OWNER_ONLY_FILE_MODE });
+}
+
+/** Never an existing file, in which the clerk may have begun to work. */
+export function chooseUnusedCsvPath(basePath: string): string {
+  let filePath = `${basePath}.csv`;
+  for (let suffix = 2; existsSync(filePath); suffix++) filePath = `${basePath}-${suffix}.csv`;
+  return filePath;
 }
