@@ -1,1 +1,57 @@
-export const laws = {} as const;
+export const laws = {
+  title: 'Laws & regulations',
+  searchLabel: 'Search laws or a water',
+  activityLabel: 'Activity',
+  activities: {
+    fish: 'Fishing',
+    hunt: 'Hunting',
+    trap: 'Trapping',
+    boat: 'Boating',
+    ride: 'Riding',
+  },
+  generalLaw: {
+    fish: 'General fishing law',
+    hunt: 'General hunting law',
+    trap: 'General trapping law',
+    boat: 'General boating law',
+    ride: 'General snowmobile and ATV law',
+  },
+  season: '{{year}} season',
+  statewide: 'Statewide',
+  specialLaw: 'Special law',
+  generalHeading: '{{year}} season · General law',
+  specialHeading: '{{year}} season · Special laws',
+  matchCount_one: '1 matching section',
+  matchCount_other: '{{count}} matching sections',
+  placeCount_one: 'Applies to 1 place',
+  placeCount_other: 'Applies to {{count}} places',
+  placeWithTown: '{{name}}, {{town}}',
+  morePlaces: '{{count}} more',
+  showOnMap: 'Show on map',
+  showSectionOnMap: 'Show on map: {{title}}',
+  generalAlsoApplies: 'Applies too, except where a special law differs.',
+  specialMayDiffer:
+    'A special law can differ from this. Check the page of the place you are going to.',
+  mapHint: 'Tap a pin to open that place.',
+  noMatch: {
+    title: 'No section mentions that',
+    message: 'Try other words. A water that no section names is still under the general law.',
+    action: 'Show all sections',
+  },
+  noMatchInActivity: {
+    title: 'Nothing under {{activity}}',
+    message_one: '1 section matches under another activity.',
+    message_other: '{{count}} sections match under other activities.',
+    action: 'Search all activities',
+  },
+  nonePublished: {
+    title: 'No sections published yet',
+    message: 'State law still applies. Ask the agency for the current rules before you go.',
+  },
+  removed: {
+    title: 'This section is no longer listed',
+    message: 'The agency has withdrawn or replaced it.',
+    action: 'See the current laws',
+  },
+  sectionTitle: 'Law section',
+} as const;

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { getYear } from '../../../domain/dates/calendarDate';
+import { isSpecialLaw, type LawSection } from '../../../domain/laws/lawSection';
+import { useToday } from '../../hooks/useToday';
+import { AttributeTag } from '../common/AttributeTag';
+import { Badge } from '../common/Badge';
+import { Row } from '../common/Row';
+import { placeAppearance } from '../mapCanvas/placeAppearance';
+import { lawActivityIcons } from './lawActivityIcons';
+
+/** A section's scope, activity and season. A season other than this year's stands out. */
+export function LawBadges({ section }: { section: LawSection }) {
+  const { t } = useTranslation();
+  const { activity, seasonYear } = section;
+  const isCurrentSeason = seasonYear === getYear(useToday());
+  const seasonLabel = t('laws.season', { year: seasonYear });
+  return (
+    <Row gap={6} wraps>
+      {isSpecialLaw(section) ? (
+        <AttributeTag
+          tone="negative"
+          icon={placeAppearance.special_law_water.icon}
+          label={t('laws.specialLaw')}
+        />
+      ) : (
+        <AttributeTag label={t('laws.statewide')} />
+      )}
+      <Badge icon={lawActivityIcons[activity]} label={t(`laws.activities.${activity}`)} />
+      {isCurrentSeason ? (
+        <Badge label={seasonLabel} />
+      ) : (
+        <Badge tone="caution" icon="calendar-alert" label={seasonLabel} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { PlaceMatch } from '../../../domain/places/placeQuery';
+import { useOrigin } from '../../hooks/useOrigin';
+import { sizes, spacing } from '../../theme';
+import { Column } from '../common/Column';
+import { IconButton } from '../common/IconButton';
+import { convertToPin } from '../map/convertToPin';
+import { useOpenPlace } from '../map/useOpenPlace';
+import { getPlacesBounds } from '../mapCanvas/mapBounds';
+import { MapCanvas, type MapCanvasHandle } from '../mapCanvas/MapCanvas';
+
+interface FramedPlacesMapProps {
+  /** What the map shows, for screen readers. */
+  name: string;
+  /** Memoize it: each new array is sent to the map page. */
+  matches: PlaceMatch[];
+  /** Frames and marks this one of `matches`, instead of framing them all. */
+  selectedPlaceId?: string;
+  onSelectedPress?(): void;
+}
+
+export function FramedPlacesMap(props: FramedPlacesMapProps) {
+  const { name, matches, selectedPlaceId, onSelectedPress } = props;
+  const { t } = useTranslation();
+  const { origin } = useOrigin();
+  const openPlace = useOpenPlace();
+  const mapRef = useRef<MapCanvasHandle>(null);
+  const pins = useMemo(() => matches.map(convertToPin), [matches]);
+  const framedPins = selectedPlaceId ? pins.filter(pin => pin.id === selectedPlaceId) : pins;
+  return (
+    <Column fills>
+      <MapCanvas
+        ref={mapRef}
+        pins={pins}
+        selectedPinId={selectedPlaceId}
+        userFix={origin?.source === 'device' ? origin : null}
+        frame={getPlacesBounds(framedPins)}
+        insets={{ right: sizes.touchTarget }}
+        accessibilityLabel={t('placeDetail.map.label', { name })}
+        onPinPress={id => (id === selectedPlaceId ? onSelectedPress?.() : openPlace(id))}
+      />
+      <Column gap={6} style={styles.buttons}>
+        <IconButton
+          icon="plus"
+          label={t('mapCanvas.zoomIn')}
+          isFloating
+          onPress={() => mapRef.current?.zoomIn()}
+        />
+        <IconButton
+          icon="minus"
+          label={t('mapCanvas.zoomOut')}
+          isFloating
+          onPress={() => mapRef.current?.zoomOut()}
+        />
+        <IconButton
+          icon="image-filter-center-focus"
+          color="water"
+          label={t('placeDetail.map.recenter')}
+          isFloating
+          onPress={() => mapRef.current?.refit()}
+        />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { position: 'absolute', top: spacing.mapInset, right: spacing.mapInset },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { getDestination } from '../../../domain/placeDetail/getDestination';
+import { placeProfiles } from '../../../domain/placeDetail/placeProfiles';
+import { CacheStatus } from '../../components/common/CacheStatus';
+import { Screen } from '../../components/common/Screen';
+import { DaylightSection } from '../../components/place/DaylightSection';
+import { MissingPlace } from '../../components/place/MissingPlace';
+import { NearbySection } from '../../components/place/NearbySection';
+import { PlaceActions } from '../../components/place/PlaceActions';
+import { PlaceFacts } from '../../components/place/PlaceFacts';
+import { PlaceHero } from '../../components/place/PlaceHero';
+import { PlaceLaws } from '../../components/place/PlaceLaws';
+import { StockingSection } from '../../components/place/stocking/StockingSection';
+import { usePlaceDetail } from '../../components/place/usePlaceDetail';
+import { useMarkStockingSeen } from '../../components/savedWaters/useMarkStockingSeen';
+import type { RootScreenProps } from '../../navigation/ScreenRegistry';
+
+export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
+  const { t } = useTranslation();
+  const { placeId } = route.params;
+  const { state, origin, match, specialLaws } = usePlaceDetail(placeId);
+  useMarkStockingSeen(placeId);
+  // Without its laws a place does not show at all, or it would seem to have no special law.
+  if (!state.data || !match || !specialLaws)
+    return <MissingPlace placeId={placeId} state={state} />;
+
+  const { place } = match;
+  const index = state.data;
+  const { category, nearby } = placeProfiles[place.type];
+  const destination = getDestination(place, origin);
+  return (
+    <Screen
+      title={t('placeDetail.title')}
+      banner={<PlaceHero match={match} origin={origin} />}
+      onRefresh={state.refresh}
+    >
+      <PlaceActions match={match} destination={destination} specialLaws={specialLaws} />
+      <PlaceLaws place={place} specialLaws={specialLaws} />
+      <StockingSection place={place} />
+      <PlaceFacts place={place} />
+      {category !== 'business' && <DaylightSection position={destination} />}
+      {nearby.map(group => (
+        <NearbySection key={group} group={group} index={index} place={place} origin={destination} />
+      ))}
+      <CacheStatus state={state} />
+    </Screen>
+  );
+}
