@@ -17,12 +17,16 @@ function createTypeParsers(): pg.TypeOverrides {
   return types;
 }
 
-export function connectDatabase(connectionString: string): Database {
+export function connectDatabase(
+  connectionString: string,
+  poolOptions: pg.PoolConfig = {},
+): Database {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     options: '-c TimeZone=UTC -c DateStyle=ISO',
     types: createTypeParsers(),
+    ...poolOptions,
   });
   // A lost connection rejects its query and leaves the pool. Without these listeners, its `error`
   // event would also end the process.

@@ -1,0 +1,49 @@
+import type { FastifyInstance } from 'fastify';
+import { createTransport } from 'nodemailer';
+import { createServer } from './createServer';
+import { connectDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { startMailWorker } from './mail/startMailWorker';
+import type { Settings } from './settings';
+
+const DATABASE_TIMEOUT_MS = 30_000;
+const SMTP_TIMEOUT_MS = 30_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
+
+/** Node closes only the connections that are idle at the call; the rest would stay in keep-alive. */
+async function drainConnections(server: FastifyInstance): Promise<void> {
+  const timer = setInterval(
+    () => server.server.closeIdleConnections(),
+    IDLE_CONNECTION_CHECK_INTERVAL_MS,
+  );
+  await server.close();
+  clearInterval(timer);
+}
+
+/** Migrates the database, then starts the mail worker and the API. */
+export async function startServer(settings: Settings) {
+  await migrateDatabase(settings.DATABASE_URL);
+  const db = connectDatabase(settings.DATABASE_URL, {
+    statement_timeout: DATABASE_TIMEOUT_MS,
+    // Releases the row locks of a process whose host vanished in the middle of a transaction.
+    idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: DATABASE_TIMEOUT_MS,
+  });
+  const mailTransport = createTransport({
+    url: settings.SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  const server = await createServer({ db, settings, getCurrentTime: () => new Date() });
+  const mailWorker = await startMailWorker(settings, mailTransport, server.log);
+  await server.listen({ host: settings.HOST, port: settings.PORT });
+
+  /** Finishes the requests and the mail in progress. */
+  async function stop(): Promise<void> {
+    await Promise.all([drainConnections(server), mailWorker.stop()]);
+    await db.destroy();
+  }
+
+  return { log: server.log, stop };
+}
