@@ -23,6 +23,11 @@ const templates = {
     opening: `${name} has moved off the waitlist and now has a seat in this course.`,
     closing: CANCELLATION_HINT,
   }),
+  courseChanged: (name: string) => ({
+    subject: 'New time or place',
+    opening: `The time or place of this course has changed. The registration for ${name} stands.`,
+    closing: CANCELLATION_HINT,
+  }),
   courseCancelled: (name: string) => ({
     subject: 'Canceled',
     opening: `We are sorry: this course is canceled, and so is the registration for ${name}.`,
