@@ -27,6 +27,21 @@ async function confirmPassword(context: DataContext, userId: string, password: s
   });
 }
 
+/** A vehicle on any order stays, because even a failed order can still be paid late. */
+async function eraseDraftVehicles(db: Database, recordId: string): Promise<void> {
+  await db
+    .deleteFrom('vehicles')
+    .where('customerRecordId', '=', recordId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('orderLines').select('orderId').whereRef('vehicleId', '=', 'vehicles.id'),
+        ),
+      ),
+    )
+    .execute();
+}
+
 /** Returns the Customer ID that can link the record again, or null if it was empty and is erased. */
 async function releaseCustomerRecord(db: Database, recordId: string, user: User) {
   if (user.customerId) return user.customerId;
@@ -48,6 +63,7 @@ export async function deleteAccount(
     await lockCustomerRecord(db, customerRecordId);
     const user = await getUser(db, userId);
     await eraseRegistrations({ ...context, db }, userId);
+    await eraseDraftVehicles(db, customerRecordId);
     // Cascades to sessions, codes, project memberships, observations and photos.
     await db.deleteFrom('users').where('id', '=', userId).execute();
     const customerId = await releaseCustomerRecord(db, customerRecordId, user);

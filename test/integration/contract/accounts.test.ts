@@ -88,4 +88,20 @@ describeContract('accounts', test => {
       body: { fields: { dob: 'A birth date cannot be in the future.' } },
     });
   });
+
+  test('deletion needs the password', async ({ sendRequest, account: { token } }) => {
+    const response = await sendRequest('DELETE /me', { token, body: { password: 'wrong' } });
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'account_password_wrong' } });
+    expect((await sendRequest('GET /me', { token })).status).toBe(200);
+  });
+
+  test('a deleted account has no session and no login', async ({ sendRequest, account }) => {
+    const { token, email, password } = account;
+
+    await sendRequest('DELETE /me', { token, body: { password } });
+
+    expect((await sendRequest('GET /me', { token })).status).toBe(401);
+    expect((await sendRequest('POST /auth/login', { body: { email, password } })).status).toBe(401);
+  });
 });
