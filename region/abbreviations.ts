@@ -11,6 +11,8 @@ export const waterTypeLetters = new Map([
 export const waterNameAbbreviations = new Map([
   ['bk', 'Brook'],
   ['brk', 'Brook'],
+  ['e.b', 'East Branch'],
+  ['eb', 'East Branch'],
   ['lk', 'Lake'],
   ['lks', 'Lakes'],
   ['mt', 'Mount'],
@@ -18,7 +20,10 @@ export const waterNameAbbreviations = new Map([
   ['pd', 'Pond'],
   ['pds', 'Ponds'],
   ['res', 'Reservoir'],
+  ['so', 'South'],
   ['str', 'Stream'],
+  ['w.b', 'West Branch'],
+  ['wb', 'West Branch'],
 ]);
 
 /** Words that the agency files after a name, as in "RANGE P (LOWER)", and people say before it. */
@@ -36,7 +41,6 @@ export const waterQualifierAbbreviations = new Map([
   ['n', 'north'],
   ['no', 'north'],
   ['s', 'south'],
-  ['so', 'south'],
   ['e', 'east'],
   ['w', 'west'],
   ['1st', 'first'],

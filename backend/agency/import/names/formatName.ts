@@ -10,6 +10,10 @@ import {
 const WORD_PATTERN = /[\p{L}\d][\p{L}\d'’]*/gu;
 const MINOR_WORD_PATTERN = /(?<=[\p{L}\d] )(and|at|au|in|of|on|the)(?= )/giu;
 const FIXED_SPELLING_PATTERN = new RegExp(`\\b(${fixedSpellings.join('|')})\\b`, 'gi');
+const MISSING_SPACE_PATTERN = /,(?=\S)|(?<=\p{L}{2})\.(?=\p{L})/gu;
+/** A word, or two initials such as "W.B.", with any final period. */
+const ABBREVIATION_PATTERN = /(\p{L}\.\p{L}(?=\.)|[\p{L}'’]+)\.?(?!\p{L})/gu;
+/** A lone letter that follows a word and ends a name. */
 const TYPE_LETTER_PATTERN = /(?<=\S )([a-z])\.?(?= ?($|[()#,&/]|outlet|inlet))/gi;
 const TRAILING_PARENTHESES_PATTERN = /^(.+?) ?\(([^()]+)\)$/;
 
@@ -53,9 +57,9 @@ function moveQualifierToFront(name: string): string {
 /** "RANGE P (LOWER)" becomes "Lower Range Pond". `name` has single spaces. */
 export function formatWaterName(name: string): string {
   const expandedName = name
-    .replace(/,(?=\S)/g, ', ')
+    .replace(MISSING_SPACE_PATTERN, '$& ')
     .replace(
-      /([\p{L}'’]+)\.?(?!\p{L})/gu,
+      ABBREVIATION_PATTERN,
       (match, word: string) => waterNameAbbreviations.get(word.toLowerCase()) ?? match,
     )
     .replace(

@@ -5,9 +5,9 @@ const MAX_SLUG_LENGTH = 48;
 
 /** Equal for spellings that differ only in case, accents, spacing, punctuation or "St."/"Saint". */
 export function toMatchKey(text: string): string {
-  return splitWords(text)
-    .map(word => (word === 'saint' ? 'st' : word))
-    .join('');
+  const words = splitWords(text).map(word => (word === 'saint' ? 'st' : word));
+  // Text with no words, such as the header "#", is its own key.
+  return words.join('') || text.trim();
 }
 
 /** A readable id, such as `lower-range-pond-poland`, that depends on `text` alone. */

@@ -114,7 +114,8 @@ export function parseStockingRows(job: ImportJob<StockingField>) {
     if (status !== 'stocked') return new SkippedRow(status);
     const date = row.readOptional('date', parseDate);
     const count = row.readOptional('count', parseCount);
-    if (date === null || count === null) return new SkippedRow('no date or count, as in a plan');
+    if (count === null) return new SkippedRow('no count, as in a plan');
+    if (date === null) return new SkippedRow('a count but no date');
     if (date > job.dateOptions.today) return new SkippedRow('dated in the future');
     if (count === 0) {
       zeroCountDates.push(date);

@@ -17,7 +17,11 @@ export class RowError extends Error {}
 export type ValueCache = Map<ValueParser<unknown>, Map<string, unknown>>;
 
 function parseCell<Value>(cell: string, parseValue: ValueParser<Value>): Value | null {
-  const text = cell.replace(INVISIBLE_PATTERN, '').trim().replace(FORCED_TEXT_PATTERN, '$1$2');
+  const text = cell
+    .normalize()
+    .replace(INVISIBLE_PATTERN, '')
+    .trim()
+    .replace(FORCED_TEXT_PATTERN, '$1$2');
   if (EMPTY_CELL_PATTERN.test(text)) return null;
   if (text.includes('\uFFFD')) {
     throw new ValueError('has a character that is not UTF-8; save the file as "CSV UTF-8"');

@@ -12,7 +12,16 @@ export interface Column {
 
 export type Columns<Field extends string> = Record<Field, Column>;
 
-export function listColumns<Field extends string>(columns: Columns<Field>) {
+export interface ColumnMatcher<Field extends string> {
+  field: Field;
+  optionName: string;
+  expectedHeader: string;
+  isRequired: boolean;
+  keys: string[];
+  fallbackKeys: string[];
+}
+
+function listColumns<Field extends string>(columns: Columns<Field>) {
   return Object.entries(columns) as [Field, Column][];
 }
 
@@ -38,9 +47,9 @@ export function applyColumnOverrides<Field extends string>(
     overrides.set(match[0], header);
   }
 
-  const overriddenKeys = [...overrides.values()].map(toHeaderKey);
+  const overriddenKeys = [...overrides.values()].map(toMatchKey);
   const toFreeKeys = (headers: string[] = []) =>
-    headers.map(toHeaderKey).filter(key => !overriddenKeys.includes(key));
+    headers.map(toMatchKey).filter(key => !overriddenKeys.includes(key));
 
   return listColumns(columns).map(([field, column]) => {
     const override = overrides.get(field);
@@ -50,24 +59,10 @@ export function applyColumnOverrides<Field extends string>(
       optionName: getOptionName(column),
       expectedHeader: override || column.headers[0],
       isRequired: Boolean(override || column.isRequired),
-      keys: isOverridden ? [toHeaderKey(override)].filter(Boolean) : toFreeKeys(column.headers),
+      keys: isOverridden ? [toMatchKey(override)].filter(Boolean) : toFreeKeys(column.headers),
       fallbackKeys: isOverridden ? [] : toFreeKeys(column.fallbackHeaders),
     };
   });
-}
-
-export interface ColumnMatcher<Field extends string> {
-  field: Field;
-  optionName: string;
-  expectedHeader: string;
-  isRequired: boolean;
-  keys: string[];
-  fallbackKeys: string[];
-}
-
-/** A header of punctuation alone, such as "#", is its own key. */
-function toHeaderKey(header: string): string {
-  return toMatchKey(header) || header.trim();
 }
 
 function findIndexes({ keys, fallbackKeys }: ColumnMatcher<string>, headerKeys: string[]) {
@@ -81,7 +76,7 @@ export function findPresentColumns<Field extends string>(
   matchers: ColumnMatcher<Field>[],
   headers: string[],
 ): ColumnMatcher<Field>[] {
-  const headerKeys = headers.map(toHeaderKey);
+  const headerKeys = headers.map(toMatchKey);
   return matchers.filter(matcher => findIndexes(matcher, headerKeys).length > 0);
 }
 
@@ -91,7 +86,7 @@ export function mapColumnIndexes<Field extends string>(
   headers: string[],
   records: SheetRecord[],
 ): Map<Field, number> {
-  const headerKeys = headers.map(toHeaderKey);
+  const headerKeys = headers.map(toMatchKey);
   const indexesByField = new Map<Field, number>();
   for (const matcher of matchers) {
     const [index, ...otherIndexes] = findIndexes(matcher, headerKeys);

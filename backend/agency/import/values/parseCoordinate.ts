@@ -3,7 +3,7 @@ import { ValueError } from './ValueError';
 /** Five decimals resolve about one meter. */
 const COORDINATE_SCALE = 1e5;
 
-const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
+const NUMBER = String.raw`(\d+(?:\.\d+)?(?:[eE]\+?\d+)?)`;
 const DEGREES_PATTERN = new RegExp(
   `^[+-]?${NUMBER}°?(?:[° ] ?${NUMBER}['′’]?(?:['′’ ] ?${NUMBER}["″”]?)?)?$`,
 );

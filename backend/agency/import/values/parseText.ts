@@ -1,4 +1,5 @@
 import { fishSpeciesAliases } from '../../../../region/fishSpecies';
+import { towns } from '../../../../region/towns';
 import { formatProperName, formatWaterName, toTitleCase } from '../names/formatName';
 import { toMatchKey } from '../names/matchKey';
 import { ValueError, type ValueParser } from './ValueError';
@@ -12,20 +13,30 @@ function assertLength(text: string, maxLength: number): void {
 }
 
 export function parseLine(text: string): string {
-  const line = text.replace(/\s+/g, ' ').normalize();
+  const line = text.replace(/\s+/g, ' ');
   assertLength(line, MAX_LINE_LENGTH);
   return line;
 }
 
 export function parseParagraphs(text: string): string {
   assertLength(text, MAX_PARAGRAPHS_LENGTH);
-  return text.replace(/\r\n?/g, '\n').normalize();
+  return text.replace(/\r\n?/g, '\n');
 }
 
 export const parseWaterName = (text: string) => formatWaterName(parseLine(text));
 export const parseProperName = (text: string) => formatProperName(parseLine(text));
-export const parseTown = (text: string) => toTitleCase(parseLine(text));
-export const parseCounty = (text: string) => parseTown(text).replace(/ County$/, '');
+
+const regionSpellingsByKey = new Map(
+  towns.flatMap(({ name, county }) => [name, county]).map(name => [toMatchKey(name), name]),
+);
+
+/** A town on the region's list takes the spelling that it has there. */
+export function parseTown(text: string): string {
+  const line = parseLine(text);
+  return regionSpellingsByKey.get(toMatchKey(line)) ?? toTitleCase(line);
+}
+
+export const parseCounty = (text: string) => parseTown(text.replace(/ county$/i, ''));
 
 /** Codes are text: 043 and 0043 are different waters. */
 export const parseCode = (text: string) => parseLine(text).toUpperCase();
