@@ -1,0 +1,22 @@
+/** The edges of each vehicle rule in 2027: a field, its value, and whether a boat may have it. */
+export const vehicleRuleCases = [
+  ['year', 1949, false],
+  ['year', 1950, true],
+  ['year', 2028, true],
+  ['year', 2029, false],
+  ['year', 2019.5, false],
+  ['serial', 'AB12', false],
+  ['serial', 'AB123', true],
+  ['serial', 'A'.repeat(17), true],
+  ['serial', 'A'.repeat(18), false],
+  ['serial', 'AB-1 2', false],
+  ['serial', 'AB#123', false],
+  ['lengthFt', null, false],
+  ['lengthFt', 0.9, false],
+  ['lengthFt', 1, true],
+  ['lengthFt', 100, true],
+  ['lengthFt', 100.1, false],
+  ['make', ' ', false],
+  ['model', 'M'.repeat(60), true],
+  ['model', 'M'.repeat(61), false],
+] as const;
