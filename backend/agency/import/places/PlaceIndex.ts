@@ -11,13 +11,10 @@ function getEditRatio(a: string, b: string): number {
   return getEditDistance(a, b) / Math.max(a.length, b.length);
 }
 
-export function hasTown(place: PlaceRecord, town: string): boolean {
-  return place.towns.map(toMatchKey).includes(toMatchKey(town));
-}
-
 export class PlaceIndex {
   private readonly placesByCode = new Map<string, PlaceRecord[]>();
   private readonly placesByName = new Map<string, PlaceRecord[]>();
+  private readonly placesByNameAndTown = new Map<string, PlaceRecord[]>();
   private readonly searchEntries: { place: PlaceRecord; nameKey: string; fullKey: string }[] = [];
 
   constructor(places: PlaceRecord[]) {
@@ -27,6 +24,9 @@ export class PlaceIndex {
   addPlace(place: PlaceRecord): void {
     const nameKey = toMatchKey(place.name);
     addToGroup(this.placesByName, nameKey, place);
+    for (const townKey of new Set(place.towns.length > 0 ? place.towns.map(toMatchKey) : [''])) {
+      addToGroup(this.placesByNameAndTown, `${nameKey} ${townKey}`, place);
+    }
     for (const code of place.codes) addToGroup(this.placesByCode, code, place);
     this.searchEntries.push({ place, nameKey, fullKey: nameKey + toMatchKey(place.town ?? '') });
   }
@@ -37,6 +37,11 @@ export class PlaceIndex {
 
   findByName(name: string): PlaceRecord[] {
     return this.placesByName.get(toMatchKey(name)) ?? [];
+  }
+
+  /** With a null `town`, the places of this name that have no town. */
+  findByNameAndTown(name: string, town: string | null): PlaceRecord[] {
+    return this.placesByNameAndTown.get(`${toMatchKey(name)} ${toMatchKey(town ?? '')}`) ?? [];
   }
 
   /** Places of the same name, or of a similar name and town, closest spelling first. */

@@ -1,6 +1,7 @@
 import type { Place, PlaceType } from '../../../../domain/places/place';
 import type { Database } from '../../../db/database';
 import type { PlaceSource } from '../../../modules/places/tables';
+import { toMatchKey } from '../names/matchKey';
 
 export type PlaceRecord = Omit<Place, 'stockings' | 'updatedAt'> & PlaceSource;
 
@@ -18,6 +19,10 @@ export function selectComparable(places: PlaceRecord[], type: PlaceType): PlaceR
   return places.filter(place =>
     isWaterType(type) ? isWaterType(place.type) : place.type === type,
   );
+}
+
+export function hasTown(place: PlaceRecord, town: string): boolean {
+  return place.towns.map(toMatchKey).includes(toMatchKey(town));
 }
 
 export function describePlace({ name, town }: Pick<Place, 'name' | 'town'>): string {

@@ -4,9 +4,10 @@ import type { PlaceType } from '../../../../domain/places/place';
 import { towns as regionTowns } from '../../../../region/towns';
 import { groupBy } from '../collections';
 import { createSlug, toMatchKey } from '../names/matchKey';
-import { hasTown, PlaceIndex } from './PlaceIndex';
+import { PlaceIndex } from './PlaceIndex';
 import {
   describePlace,
+  hasTown,
   isFlowingWater,
   isWaterType,
   selectComparable,
@@ -54,28 +55,38 @@ function createPlace(site: Site, type: PlaceType, usedIds: Set<string>): PlaceRe
   return { id, type, name, town, county, ...position, ...details, towns, codes, listedType: null };
 }
 
-function isInSameTown(place: PlaceRecord, site: Site): boolean {
-  return site.towns.some(town => hasTown(place, town));
+function isNearby(a: Position, b: Position): boolean {
+  return getDistanceKm(a, b) <= SAME_WATER_KM;
+}
+
+function findCodeMatches(index: PlaceIndex, { codes, towns, position }: Site): PlaceRecord[] {
+  const isSameReach = (place: PlaceRecord) =>
+    towns.length > 0 && place.town
+      ? towns.some(town => hasTown(place, town))
+      : isNearby(place, position);
+  return codes
+    .flatMap(code => index.findByCode(code))
+    .filter(place => !isFlowingWater(place) || isSameReach(place));
+}
+
+function findNameMatches(index: PlaceIndex, { name, codes, towns, position }: Site): PlaceRecord[] {
+  const townMatches = towns.flatMap(town => index.findByNameAndTown(name, town));
+  const townlessMatches =
+    towns.length > 0 ? index.findByNameAndTown(name, null) : index.findByName(name);
+  return [
+    ...townMatches,
+    // Dozens of waters share a name, so without a town only a nearby one is the same water.
+    ...townlessMatches.filter(place => !isWaterType(place.type) || isNearby(place, position)),
+  ].filter(place => codes.length === 0 || place.codes.length === 0);
 }
 
 /** Places that `site` may stand for although its position differs, nearest first. */
-function findCandidates(index: PlaceIndex, site: Site, isWater: boolean): PlaceRecord[] {
-  const getDistance = (place: PlaceRecord) => getDistanceKm(place, site.position);
-  const sharesLocality = (place: PlaceRecord) => {
-    if (place.towns.length > 0 && site.towns.length > 0) return isInSameTown(place, site);
-    // Dozens of waters share a name, so without a town only a nearby one is the same water.
-    return !isWater || getDistance(place) <= SAME_WATER_KM;
-  };
-  const codeMatches = site.codes
-    .flatMap(code => index.findByCode(code))
-    .filter(place => !isFlowingWater(place) || sharesLocality(place));
-  const nameMatches = index
-    .findByName(site.name)
-    .filter(
-      place => sharesLocality(place) && (site.codes.length === 0 || place.codes.length === 0),
-    );
-  const candidates = codeMatches.length > 0 ? codeMatches : nameMatches;
-  return candidates.sort((a, b) => getDistance(a) - getDistance(b));
+function findCandidates(index: PlaceIndex, site: Site): PlaceRecord[] {
+  const codeMatches = findCodeMatches(index, site);
+  const candidates = codeMatches.length > 0 ? codeMatches : findNameMatches(index, site);
+  return candidates.sort(
+    (a, b) => getDistanceKm(a, site.position) - getDistanceKm(b, site.position),
+  );
 }
 
 /**
@@ -87,7 +98,6 @@ export function assignPlaces<SiteType extends Site>(
   sites: SiteType[],
   type: PlaceType,
 ): Assignment<SiteType>[] {
-  const isWater = isWaterType(type);
   const index = new PlaceIndex(selectComparable(places, type));
   const usedIds = new Set(places.map(place => place.id));
   const primarySites = new Map<PlaceRecord, Site>();
@@ -113,12 +123,11 @@ export function assignPlaces<SiteType extends Site>(
   }
 
   for (const site of remainingSites) {
-    let place = findCandidates(index, site, isWater).find(candidate => {
+    let place = findCandidates(index, site).find(candidate => {
       const primarySite = primarySites.get(candidate);
       if (!primarySite) return true;
       const sharesCode = site.codes.some(code => primarySite.codes.includes(code));
-      const isNearby = getDistanceKm(primarySite.position, site.position) <= SAME_WATER_KM;
-      return isWater && (sharesCode || isNearby);
+      return isWaterType(type) && (sharesCode || isNearby(primarySite.position, site.position));
     });
     if (!place) {
       place = createPlace(site, type, usedIds);

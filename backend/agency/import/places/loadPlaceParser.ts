@@ -3,8 +3,8 @@ import { formatWaterName } from '../names/formatName';
 import { parseCode, parseLine } from '../values/parseText';
 import { ValueError, type ValueParser } from '../values/ValueError';
 import type { NonEmptyArray } from '../collections';
-import { hasTown, PlaceIndex } from './PlaceIndex';
-import { describePlace, loadPlaceRecords, type PlaceRecord } from './PlaceRecord';
+import { PlaceIndex } from './PlaceIndex';
+import { describePlace, hasTown, loadPlaceRecords, type PlaceRecord } from './PlaceRecord';
 
 function findByName(index: PlaceIndex, name: string): PlaceRecord[] {
   return [...new Set([...index.findByName(name), ...index.findByName(formatWaterName(name))])];

@@ -1,8 +1,8 @@
 import { region } from '../../../../region/region';
 import { towns } from '../../../../region/towns';
 import { toMatchKey } from '../names/matchKey';
-import { hasTown, type PlaceIndex } from './PlaceIndex';
-import { describePlace, isFlowingWater, type PlaceRecord } from './PlaceRecord';
+import type { PlaceIndex } from './PlaceIndex';
+import { describePlace, hasTown, isFlowingWater, type PlaceRecord } from './PlaceRecord';
 
 export interface PlaceReference {
   name: string;
@@ -20,12 +20,6 @@ function findCodeMatches(index: PlaceIndex, { code, town }: PlaceReference): Pla
   return placesInTown.length > 0 ? placesInTown : places.filter(place => !isFlowingWater(place));
 }
 
-function findNameMatches(index: PlaceIndex, { name, town }: PlaceReference): PlaceRecord[] {
-  return index
-    .findByName(name)
-    .filter(place => (town ? hasTown(place, town) : place.towns.length === 0));
-}
-
 function listPlaces(places: PlaceRecord[]): string {
   return places.map(place => `${describePlace(place)} (${place.codes[0] ?? place.id})`).join('; ');
 }
@@ -38,7 +32,7 @@ export function matchPlace(index: PlaceIndex, reference: PlaceReference): PlaceR
   const { name, town, county, code } = reference;
   const label = `"${describePlace(reference)}"`;
   const codeMatches = findCodeMatches(index, reference);
-  const nameMatches = findNameMatches(index, reference);
+  const nameMatches = index.findByNameAndTown(name, town);
   const matches =
     codeMatches.length > 0
       ? codeMatches

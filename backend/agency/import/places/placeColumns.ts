@@ -3,6 +3,7 @@ import { formatPosition } from '../../../../domain/format/formatNumber';
 import type { Position } from '../../../../domain/geo/position';
 import { stateBoundary } from '../../../../region/boundary';
 import { region } from '../../../../region/region';
+import { addToGroup } from '../collections';
 import type { Columns } from '../table/columns';
 import type { Row } from '../table/Row';
 import { parseCoordinate } from '../values/parseCoordinate';
@@ -41,7 +42,7 @@ export function findPositionError(position: Position): string | null {
 
 /** The reader checks each distinct position against the boundary once. */
 export function createPositionReader() {
-  const checkedPositions = new Map<string, Position>();
+  const checkedPositionsByLat = new Map<number, Position[]>();
 
   return function readPosition(row: Row<'latitude' | 'longitude'>): Position | null {
     const lat = row.readOptional('latitude', parseCoordinate);
@@ -50,14 +51,13 @@ export function createPositionReader() {
     if (lat === null || lng === null) {
       throw row.createError('a position needs both values', 'latitude', 'longitude');
     }
-    const key = `${lat} ${lng}`;
-    const checkedPosition = checkedPositions.get(key);
+    const checkedPosition = checkedPositionsByLat.get(lat)?.find(checked => checked.lng === lng);
     if (checkedPosition) return checkedPosition;
 
     const position = { lat, lng };
     const error = findPositionError(position);
     if (error) throw row.createError(error, 'latitude', 'longitude');
-    checkedPositions.set(key, position);
+    addToGroup(checkedPositionsByLat, lat, position);
     return position;
   };
 }

@@ -7,8 +7,8 @@ import { toMatchKey } from '../names/matchKey';
 import { findPin, mergeGeometries } from './geometry';
 import { matchPlace } from './matchPlace';
 import type { PlaceRow } from './parsePlaceRow';
-import { hasTown, type PlaceIndex } from './PlaceIndex';
-import { isWaterType, type PlaceRecord } from './PlaceRecord';
+import type { PlaceIndex } from './PlaceIndex';
+import { hasTown, isWaterType, type PlaceRecord } from './PlaceRecord';
 import { listDistinct } from './updatePlace';
 
 /** How far from a shape the pin of the water that it outlines may lie. */

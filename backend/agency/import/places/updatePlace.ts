@@ -1,7 +1,6 @@
 import { toMatchKey } from '../names/matchKey';
 import type { Site } from './assignPlaces';
-import { hasTown } from './PlaceIndex';
-import type { PlaceRecord } from './PlaceRecord';
+import { hasTown, type PlaceRecord } from './PlaceRecord';
 
 /** Distinct, non-null and sorted. */
 export function listDistinct(values: (string | null)[]): string[] {
