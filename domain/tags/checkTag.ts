@@ -31,7 +31,7 @@ export function checkHarvestLimit(
   usedTagCount: number,
 ): Violation | null {
   if (harvestLimit === null || usedTagCount < harvestLimit) return null;
-  return { code: 'tag_limit_reached', values: { count: harvestLimit }, field: 'licenseId' };
+  return { code: 'tag_limit_reached', values: { harvestLimit }, field: 'licenseId' };
 }
 
 /** Validity is judged at `takenAt`, so a tag may arrive after its permit has expired. */

@@ -7,8 +7,7 @@ export const tagMessages = {
     'This permit covers birds taken from {{validFrom, date}} through {{validTo, date}}.',
   tag_position_required: 'Use GPS or drop a pin where you took the bird.',
   tag_outside_state: 'This place is outside {{stateName}}. Drop a pin where you took the bird.',
-  tag_limit_reached: 'You have reached this permit’s limit of {{count}} birds.',
-  tag_limit_reached_one: 'You have reached this permit’s limit of 1 bird.',
+  tag_limit_reached: 'You have reached this permit’s {{harvestLimit}}-bird limit.',
   tag_bird_required: 'Choose tom, jake or hen.',
   tag_weight_invalid: 'Enter a weight from 1 to 50 pounds, or leave it empty.',
 } as const;

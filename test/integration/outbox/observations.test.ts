@@ -1,0 +1,237 @@
+import { describe, expect, vi } from 'vitest';
+import { listObservations } from '../../../backend/modules/science/observations';
+import { test } from './outboxTest';
+
+const requestPattern = 'POST /observations';
+
+async function retryQueue(phone, retryCount: number) {
+  await phone.waitUntilIdle();
+  for (let index = 0; index < retryCount; index += 1) await phone.field.sender.sendNow();
+}
+
+const listPhotoRows = backend => backend.db.selectFrom('photos').select('id').execute();
+const listThumbnailKeys = phone =>
+  [...phone.device.files.values.keys()].filter(key => key.startsWith('thumbnail.'));
+
+describe('retries', () => {
+  test('the fifth failed retry marks the observation failed', async ({ backend, phone }) => {
+    backend.faultProxy.setFault({ kind: 'fail', requestPattern });
+    const { id } = await phone.submitObservation();
+    await retryQueue(phone, 4);
+    expect(phone.field.outbox.findItem(id).status).toBe('queued');
+    await retryQueue(phone, 1);
+    expect(phone.field.outbox.findItem(id).status).toBe('failed');
+  });
+
+  test('a failed observation is sent by a manual retry only', async ({
+    backend,
+    account,
+    phone,
+  }) => {
+    backend.faultProxy.setFault({ kind: 'fail', requestPattern, repeatCount: 6 });
+    const { id } = await phone.submitObservation();
+    await retryQueue(phone, 8);
+    expect(await listObservations(backend.db, account.userId)).toEqual([]);
+
+    await phone.field.sender.retryItem(id);
+    await phone.waitUntilIdle();
+    expect(await listObservations(backend.db, account.userId)).toMatchObject([{ id }]);
+  });
+
+  test('time offline uses none', async ({ phone }) => {
+    phone.setOnline(false);
+    await phone.submitObservation();
+    await retryQueue(phone, 20);
+    expect(phone.field.outbox.getItems()).toMatchObject([{ status: 'queued', failureCount: 0 }]);
+  });
+
+  test('a timer retries without any other trigger', async ({ backend, phone, onTestFinished }) => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+    backend.faultProxy.setFault({ kind: 'fail', requestPattern, repeatCount: 1 });
+    await phone.submitObservation();
+    await phone.waitUntilIdle();
+    expect(phone.field.countUnsentItems()).toBe(1);
+
+    await vi.advanceTimersByTimeAsync(6000);
+    await phone.waitUntilIdle();
+    expect(phone.field.countUnsentItems()).toBe(0);
+  });
+
+  test('an observation that failed only by lost replies settles at the next launch', async ({
+    backend,
+    account,
+    phone,
+  }) => {
+    backend.faultProxy.setFault({ kind: 'dropReply', requestPattern, repeatCount: 6 });
+    await phone.submitObservation();
+    await retryQueue(phone, 5);
+    await phone.restart();
+    await expect.poll(() => phone.field.countUnsentItems(), { timeout: 15_000 }).toBe(0);
+    expect(await listObservations(backend.db, account.userId)).toHaveLength(1);
+  });
+
+  test('a rejected observation blocks no other', async ({ backend, phone }) => {
+    backend.faultProxy.setFault({ kind: 'refuse', requestPattern, repeatCount: 1 });
+    await phone.submitObservation();
+    const { id } = await phone.submitObservation();
+    await phone.waitUntilIdle();
+    expect(phone.field.outbox.getItems()).toMatchObject([{ status: 'rejected' }]);
+    expect(phone.field.observations.getData()).toMatchObject([{ id }]);
+  });
+});
+
+describe('sending photos', () => {
+  test('a kill after photo 1 of 2 ends with exactly two photos', async ({
+    backend,
+    account,
+    phone,
+  }) => {
+    backend.faultProxy.setFault({ kind: 'hang', requestPattern: 'PUT /photos', skipCount: 1 });
+    const { id, body } = await phone.submitObservation({ photoCount: 2 });
+    await expect.poll(() => listPhotoRows(backend), { timeout: 15_000 }).toHaveLength(1);
+    phone.kill();
+    expect(phone.field.outbox.findItem(id).status).toBe('queued');
+    expect(await listObservations(backend.db, account.userId)).toEqual([]);
+
+    backend.faultProxy.setFault(null);
+    await phone.restart();
+    await phone.waitUntilIdle();
+    expect(await listObservations(backend.db, account.userId)).toMatchObject([body]);
+    expect(await listPhotoRows(backend)).toHaveLength(2);
+  });
+
+  test('queued photos go after an update moves the directory and empties the caches', async ({
+    backend,
+    account,
+    phone,
+  }) => {
+    phone.setOnline(false);
+    const { body } = await phone.submitObservation({ photoCount: 2 });
+    phone.kill();
+    phone.device.photos.moveDirectory('/container-2/');
+    phone.device.files.values.clear();
+
+    phone.setOnline(true);
+    await phone.restart();
+    await phone.waitUntilIdle();
+    expect(await listObservations(backend.db, account.userId)).toMatchObject([body]);
+  });
+
+  test('a Wi-Fi portal’s page does not count as an upload', async ({ backend, phone }) => {
+    backend.faultProxy.setFault({ kind: 'captivePortal' });
+    await phone.submitObservation({ photoCount: 1 });
+    await phone.waitUntilIdle();
+    expect(phone.field.outbox.getItems()).toMatchObject([
+      { status: 'queued', uploadedPhotoIds: [] },
+    ]);
+  });
+
+  test('a photo that the server has since deleted is uploaded again', async ({
+    backend,
+    account,
+    phone,
+  }) => {
+    backend.faultProxy.setFault({ kind: 'fail', requestPattern, repeatCount: 1 });
+    const { body } = await phone.submitObservation({ photoCount: 2 });
+    await phone.waitUntilIdle();
+    await backend.db.deleteFrom('photos').execute();
+    await phone.field.sender.sendNow();
+    expect(await listObservations(backend.db, account.userId)).toMatchObject([body]);
+  });
+
+  test('a missing file rejects the observation instead of dropping the photo', async ({
+    phone,
+  }) => {
+    phone.setOnline(false);
+    await phone.submitObservation({ photoCount: 1 });
+    await phone.waitUntilIdle();
+    await phone.device.photos.remove(phone.device.photos.listFileNames()[0]);
+    await phone.field.sender.sendNow();
+    expect(phone.field.outbox.getItems()).toMatchObject([
+      { status: 'rejected', reason: expect.stringContaining('no longer on this phone') },
+    ]);
+  });
+
+  test('a thumbnail loads offline after a restart', async ({ phone }) => {
+    const { body } = await phone.submitObservation({ photoCount: 1 });
+    await phone.waitUntilIdle();
+    phone.setOnline(false);
+    await phone.restart();
+    expect(await phone.field.thumbnails.loadThumbnail(body.photoIds[0])).toMatch(
+      /^data:image\/jpeg/,
+    );
+  });
+});
+
+describe('no photo file is left', () => {
+  test('after sending', async ({ phone }) => {
+    await phone.submitObservation({ photoCount: 3 });
+    await phone.waitUntilIdle();
+    expect(phone.device.photos.listFileNames()).toEqual([]);
+  });
+
+  test('after discarding a draft', async ({ phone }) => {
+    const { id } = phone.field.observing.openDraft('lake-birds');
+    await phone.field.observing.addPhotos(id, 'library');
+    await phone.field.observing.discardDraft(id);
+    expect(phone.device.photos.listFileNames()).toEqual([]);
+  });
+
+  test('after discarding a draft while the picker is open', async ({ phone }) => {
+    const { observing } = phone.field;
+    const { id } = observing.openDraft('lake-birds');
+    await Promise.all([observing.addPhotos(id, 'library'), observing.discardDraft(id)]);
+    expect(phone.device.photos.listFileNames()).toEqual([]);
+  });
+
+  test('after deleting a rejected observation that has a correction', async ({
+    backend,
+    phone,
+  }) => {
+    const { observing } = phone.field;
+    backend.faultProxy.setFault({ kind: 'refuse', requestPattern });
+    const { id } = await phone.submitObservation({ photoCount: 1 });
+    await phone.waitUntilIdle();
+    await observing.addPhotos(observing.openDraft('lake-birds', id).id, 'camera');
+    await observing.deleteUnsentObservation(id);
+    expect([...phone.device.photos.listFileNames(), ...listThumbnailKeys(phone)]).toEqual([]);
+  });
+
+  test('after erasing the user’s sent, queued and draft photos', async ({ phone }) => {
+    const { observing } = phone.field;
+    await phone.submitObservation({ photoCount: 1 });
+    await phone.waitUntilIdle();
+    phone.setOnline(false);
+    await phone.submitObservation({ photoCount: 1 });
+    await observing.addPhotos(observing.openDraft('lake-birds').id, 'camera');
+    await phone.field.eraseUserPhotos();
+    expect([...phone.device.photos.listFileNames(), ...listThumbnailKeys(phone)]).toEqual([]);
+  });
+});
+
+test('a discarded correction leaves the photos for the next one', async ({
+  backend,
+  account,
+  phone,
+}) => {
+  const { observing } = phone.field;
+  backend.faultProxy.setFault({ kind: 'refuse', requestPattern, repeatCount: 1 });
+  const { id, body } = await phone.submitObservation({ photoCount: 2 });
+  await phone.waitUntilIdle();
+  await observing.discardDraft(observing.openDraft('lake-birds', id).id);
+
+  await phone.submitObservation({ correctedId: id });
+  await phone.waitUntilIdle();
+  expect(await listObservations(backend.db, account.userId)).toMatchObject([
+    { photoIds: body.photoIds },
+  ]);
+});
+
+test('joining a project saves the species for use offline', async ({ phone }) => {
+  await phone.field.joinProject('lake-birds');
+  phone.setOnline(false);
+  await phone.restart();
+  await phone.field.taxa.cache.waitUntilLoaded();
+  expect(phone.field.taxa.getData()).toHaveLength(3);
+});
