@@ -35,6 +35,12 @@ describe('without a trusted proxy', () => {
     });
   });
 
+  test('payment notices are not rate limited', async ({ backend }) => {
+    await backend.sendRequest('GET /config');
+    const { body } = await backend.sendRequest('POST /payments/notice', { body: {} });
+    expect(body.code).toBe('payment_signature_invalid');
+  });
+
   test('X-Forwarded-For is ignored', async ({ backend }) => {
     await getStatusForClient(backend, '192.0.2.1');
     expect(await getStatusForClient(backend, '192.0.2.2')).toBe(429);

@@ -8,9 +8,8 @@ async function startOrExit(): ReturnType<typeof startServer> {
   try {
     return await startServer(parseSettings(process.env));
   } catch (error) {
-    // A failed connection to a host with several addresses has a code but no message.
-    const { message, code } = error as NodeJS.ErrnoException;
-    console.error(`The server failed to start.\n${message || code}`);
+    console.error('The server failed to start.');
+    console.error(error instanceof Error ? error.message : error);
     process.exit(1);
   }
 }

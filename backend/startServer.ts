@@ -10,6 +10,12 @@ const DATABASE_TIMEOUT_MS = 30_000;
 const SMTP_TIMEOUT_MS = 30_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
+function throwMigrationError(cause: NodeJS.ErrnoException): never {
+  // A failed connection to a host with several addresses has a code but no message.
+  const reason = cause.message || cause.code;
+  throw new Error(`Cannot migrate the database at DATABASE_URL: ${reason}`, { cause });
+}
+
 /** Node closes only the connections that are idle at the call; the rest would stay in keep-alive. */
 async function drainConnections(server: FastifyInstance): Promise<void> {
   const timer = setInterval(
@@ -22,7 +28,7 @@ async function drainConnections(server: FastifyInstance): Promise<void> {
 
 /** Migrates the database, then starts the mail worker and the API. */
 export async function startServer(settings: Settings) {
-  await migrateDatabase(settings.DATABASE_URL);
+  await migrateDatabase(settings.DATABASE_URL).catch(throwMigrationError);
   const db = connectDatabase(settings.DATABASE_URL, {
     statement_timeout: DATABASE_TIMEOUT_MS,
     // Releases the row locks of a process whose host vanished in the middle of a transaction.

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { dependencies, engines, version } from '../../package.json';
+import appManifest from '../../package.json' with { type: 'json' };
 
 /** These load a platform-specific binary, so they are copied instead of bundled. */
 const NATIVE_PACKAGES = ['@node-rs/argon2', 'sharp'] as const;
@@ -30,6 +30,7 @@ async function copyPackage(packageName: string, outputDirectory: string): Promis
 }
 
 async function writeManifest(outputDirectory: string): Promise<void> {
+  const { dependencies, engines, version } = appManifest;
   const manifest = {
     name: 'pinewater-server',
     version,
