@@ -1,19 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { HubName } from '../../navigation/routes';
 import { hubColors, sizes, spacing } from '../../theme';
 import { HubDrawing } from '../artwork/HubDrawing';
 import { Column } from '../common/Column';
 import { Row } from '../common/Row';
-import { Text } from '../common/Text';
+import { HubFigure } from './HubFigure';
 
 export function HubBand({ hub }: { hub: HubName }) {
-  const { t } = useTranslation();
   return (
     <View style={[styles.band, { backgroundColor: hubColors[hub].ground }]}>
       <Row style={styles.content}>
         <Column fills>
-          <Text variant="heading">{t(`home.hubs.${hub}.summary`)}</Text>
+          <HubFigure hub={hub} />
         </Column>
         <HubDrawing hub={hub} width={136} />
       </Row>

@@ -4,11 +4,42 @@ export const home = {
   savedWaters: 'Saved waters',
   hubsTitle: 'Get outside',
   hubs: {
-    fish: { title: 'Fish', summary: 'Stocked waters, bait and laws' },
-    hunt: { title: 'Hunt', summary: 'Hunt, trap and tag a turkey' },
-    explore: { title: 'Explore', summary: 'Land to hike, bike, bird and forage' },
-    rideAndBoat: { title: 'Ride & Boat', summary: 'Boats, paddling, sleds and ATVs' },
-    science: { title: 'Community Science', summary: 'Report the wildlife you see' },
+    fish: {
+      title: 'Fish',
+      summary: 'Stocked waters, bait and laws',
+      figure_one: 'stocked water',
+      figure_other: 'stocked waters',
+    },
+    hunt: {
+      title: 'Hunt',
+      summary: 'Hunt, trap and tag a turkey',
+      figure_one: 'public hunting area',
+      figure_other: 'public hunting areas',
+    },
+    explore: {
+      title: 'Explore',
+      summary: 'Land to hike, bike, bird and forage',
+      figure_one: 'wildlife viewing area',
+      figure_other: 'wildlife viewing areas',
+    },
+    rideAndBoat: {
+      title: 'Ride & Boat',
+      summary: 'Boats, paddling, sleds and ATVs',
+      figure_one: 'boat launch',
+      figure_other: 'boat launches',
+    },
+    science: {
+      title: 'Community Science',
+      summary: 'Report the wildlife you see',
+      figure_one: 'open project',
+      figure_other: 'open projects',
+    },
+  },
+  figureScope: {
+    device: 'within {{radiusKm}} km of you',
+    town: 'within {{radiusKm}} km of {{townName}}',
+    region: 'across {{regionName}}',
+    projects: 'for anyone to join',
   },
   sections: {
     places: 'Where to go',

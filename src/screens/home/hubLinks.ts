@@ -1,6 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
-import { knownAmenities } from '../../../domain/places/place';
+import { knownAmenities, type PlaceType } from '../../../domain/places/place';
 import type { IconName } from '../../components/common/Icon';
+import { placeAppearance } from '../../components/mapCanvas/placeAppearance';
 import type { RootParams, TabParams } from '../../navigation/routes';
 
 /** A hub sits inside the Home tab, so it reaches both the other tabs and the root stack. */
@@ -11,9 +12,21 @@ interface HubLink {
   open(navigation: HubNavigation): void;
 }
 
-// A tab applies its params when their identity changes, so each press passes a copy.
-function linkToMap(icon: IconName, params: NonNullable<TabParams['Map']>): HubLink {
-  return { icon, open: navigation => navigation.navigate('Map', { ...params }) };
+interface MapLinkOptions {
+  icon?: IconName;
+  amenity?: string;
+  view?: 'map' | 'list';
+}
+
+// A tab applies its params when their identity changes, so each press builds new ones.
+function linkToMap(
+  layer: PlaceType,
+  { icon = placeAppearance[layer].icon, amenity, view = 'map' }: MapLinkOptions = {},
+): HubLink {
+  return {
+    icon,
+    open: navigation => navigation.navigate('Map', { layers: [layer], amenity, view }),
+  };
 }
 
 function linkToLaws(params: TabParams['Laws']): HubLink {
@@ -42,36 +55,20 @@ function linkToScreen(
 }
 
 export const hubLinks = {
-  stockedWaters: linkToMap('fish', { layers: ['stocked_water'], view: 'map' }),
-  specialLawWaters: linkToMap('gavel', { layers: ['special_law_water'], view: 'map' }),
-  waterAccess: linkToMap('sail-boat', { layers: ['water_access'], view: 'map' }),
-  trailerRamps: linkToMap('sail-boat', {
-    layers: ['water_access'],
+  stockedWaters: linkToMap('stocked_water'),
+  specialLawWaters: linkToMap('special_law_water'),
+  waterAccess: linkToMap('water_access'),
+  trailerRamps: linkToMap('water_access', {
+    icon: 'sail-boat',
     amenity: knownAmenities.trailerRamp,
-    view: 'map',
   }),
-  carryInLaunches: linkToMap('kayaking', {
-    layers: ['water_access'],
-    amenity: knownAmenities.carryIn,
-    view: 'map',
-  }),
-  baitShops: linkToMap('hook', { layers: ['baitfish_retailer'], view: 'list' }),
-  huntingAreas: linkToMap('pine-tree', {
-    layers: ['wma'],
-    amenity: knownAmenities.hunting,
-    view: 'map',
-  }),
-  viewingAreas: linkToMap('binoculars', {
-    layers: ['wma'],
-    amenity: knownAmenities.wildlifeViewing,
-    view: 'map',
-  }),
-  publicLand: linkToMap('pine-tree', { layers: ['wma'], view: 'map' }),
-  taggingStations: linkToMap('map-marker-check-outline', {
-    layers: ['tagging_station'],
-    view: 'list',
-  }),
-  gameProcessors: linkToMap('knife', { layers: ['game_processor'], view: 'list' }),
+  carryInLaunches: linkToMap('water_access', { amenity: knownAmenities.carryIn }),
+  baitShops: linkToMap('baitfish_retailer', { view: 'list' }),
+  huntingAreas: linkToMap('wma', { amenity: knownAmenities.hunting }),
+  viewingAreas: linkToMap('wma', { icon: 'binoculars', amenity: knownAmenities.wildlifeViewing }),
+  publicLand: linkToMap('wma'),
+  taggingStations: linkToMap('tagging_station', { view: 'list' }),
+  gameProcessors: linkToMap('game_processor', { view: 'list' }),
   fishingLicenses: linkToStore({ activity: 'fish' }),
   huntingLicenses: linkToStore({ activity: 'hunt' }),
   trappingLicenses: linkToStore({ activity: 'trap' }),
