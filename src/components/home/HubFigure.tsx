@@ -55,7 +55,10 @@ function PlaceFigure({ hub }: { hub: PlaceHubName }) {
     [hub, origin, placeIndex, radiusKm, today],
   );
   const scope = origin
-    ? t(`home.figureScope.${origin.source}`, { radiusKm, townName: origin.name })
+    ? t(`home.figureScope.${origin.source}`, {
+        radiusKm,
+        townName: origin.source === 'town' ? origin.name : '',
+      })
     : t('home.figureScope.region', { regionName: region.name });
   return <Figure hub={hub} count={count} scope={scope} />;
 }
