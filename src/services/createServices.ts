@@ -31,7 +31,7 @@ export function createServices(device: Device) {
   const store = createStoreServices(core, vehicles);
   const field = createFieldServices(core, store);
   const courses = createCourseServices(core);
-  const account = createAccountServices(core, field);
+  const account = createAccountServices(core, { field, places, savedWaters });
   const features = { laws, places, savedWaters, vehicles, store, field, courses, account };
 
   async function start(): Promise<Unsubscribe> {

@@ -37,6 +37,11 @@ export function createSession(secrets: KeyValueStorage, persistence: Persistence
     }
   }
 
+  /** A failure is harmless: a leftover token is revoked, or unread because no user is stored. */
+  function removeToken(): Promise<void> {
+    return secrets.removeItem(TOKEN_KEY).catch(() => {});
+  }
+
   return {
     state,
 
@@ -69,7 +74,7 @@ export function createSession(secrets: KeyValueStorage, persistence: Persistence
     async expireToken(token: string): Promise<void> {
       if (state.getState().token !== token) return;
       state.setState({ token: null });
-      await secrets.removeItem(TOKEN_KEY);
+      await removeToken();
     },
 
     /** The user's stores stay on disk, hidden until that user signs in again. */
@@ -78,7 +83,7 @@ export function createSession(secrets: KeyValueStorage, persistence: Persistence
       await Promise.all([
         persistence.loadUserStores(null),
         storedUser.update(() => null),
-        secrets.removeItem(TOKEN_KEY),
+        removeToken(),
       ]);
     },
   };

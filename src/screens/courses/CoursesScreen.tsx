@@ -6,6 +6,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListScreen } from '../../components/common/ListScreen';
 import { CourseCard } from '../../components/courses/CourseCard';
 import { CourseFilters } from '../../components/courses/CourseFilters';
+import { OriginChip } from '../../components/map/OriginChip';
 import { OriginPrompt } from '../../components/map/OriginPrompt';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useOrigin } from '../../hooks/useOrigin';
@@ -61,7 +62,7 @@ export function CoursesScreen({ navigation, route }: RootScreenProps<'Courses'>)
       emptyState={emptyState}
     >
       <CourseFilters filter={filter} onChange={setFilter} />
-      {filter.order === 'distance' && !origin && <OriginPrompt />}
+      {filter.order === 'distance' && (origin ? <OriginChip /> : <OriginPrompt />)}
     </ListScreen>
   );
 }

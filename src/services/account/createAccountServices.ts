@@ -5,11 +5,11 @@ import { accountRoutes } from '../../../domain/accounts/routes';
 import { combineSubscriptions } from '../combineSubscriptions';
 import type { CoreServices } from '../createCoreServices';
 import { createAccountDeletion } from './createAccountDeletion';
-import type { FieldServices } from '../field/createFieldServices';
+import type { PersonalDataOwners } from './erasePersonalData';
 
-export function createAccountServices(core: CoreServices, field: FieldServices) {
+export function createAccountServices(core: CoreServices, owners: PersonalDataOwners) {
   const { api, session } = core;
-  const { deleteAccount, resumeDeletion } = createAccountDeletion(core, { field });
+  const { deleteAccount, resumeDeletion } = createAccountDeletion(core, owners);
 
   /** Picks up edits made on another phone. A failure leaves the stored user as it is. */
   async function refreshUser(): Promise<void> {
