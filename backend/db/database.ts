@@ -17,22 +17,25 @@ function createTypeParsers(): pg.TypeOverrides {
   return types;
 }
 
-export function connectDatabase(
-  connectionString: string,
-  poolOptions: pg.PoolConfig = {},
-): Database {
-  const pool = new pg.Pool({
-    connectionString,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
-    types: createTypeParsers(),
-    ...poolOptions,
-  });
+export function createPool(options: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...options });
   // A lost connection rejects its query and leaves the pool. Without these listeners, its `error`
   // event would also end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
 
+export function connectDatabase(
+  connectionString: string,
+  poolOptions: pg.PoolConfig = {},
+): Database {
+  const pool = createPool({
+    connectionString,
+    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    types: createTypeParsers(),
+    ...poolOptions,
+  });
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -1,20 +1,20 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Runner } from 'graphile-worker';
-import { sql } from 'kysely';
 import type { Transporter } from 'nodemailer';
 import pLimit from 'p-limit';
-import { connectDatabase, type Database } from '../db/database';
+import type { Pool } from 'pg';
+import { createPool } from '../db/database';
 import type { Settings } from '../settings';
 import { mailSchema, SEND_MAIL_TASK } from './enqueueMail';
 
 const RECOVERY_INTERVAL_MS = 30_000;
 
 /** graphile-worker itself leaves the jobs of a killed process locked for four hours. */
-async function unlockAbandonedJobs(db: Database): Promise<void> {
-  await sql`
+async function unlockAbandonedJobs(pool: Pool): Promise<void> {
+  await pool.query(`
     select graphile_worker.force_unlock_workers(array_agg(locked_by))
     from graphile_worker.jobs
-    where locked_at < now() - interval '3 minutes'`.execute(db);
+    where locked_at < now() - interval '3 minutes'`);
 }
 
 /** Sends queued mail. A failed send is retried 24 times, with exponential backoff, over days. */
@@ -24,15 +24,14 @@ export async function startMailWorker(
   log: FastifyBaseLogger,
 ) {
   const from = { name: settings.AGENCY_NAME, address: settings.AGENCY_EMAIL };
-  const db = connectDatabase(settings.DATABASE_URL);
+  const pool = createPool({ connectionString: settings.DATABASE_URL, max: 3 });
   const runExclusively = pLimit(1);
   let needsRestart = false;
 
   async function startRunner(): Promise<Runner> {
     const newRunner = await run({
-      connectionString: settings.DATABASE_URL,
+      pgPool: pool,
       concurrency: 2,
-      maxPoolSize: 3,
       noHandleSignals: true,
       parsedCronItems: [],
       logger: new Logger(() => (level, message) => {
@@ -53,7 +52,7 @@ export async function startMailWorker(
   let runner = await startRunner();
 
   async function recoverQueue(): Promise<void> {
-    await unlockAbandonedJobs(db);
+    await unlockAbandonedJobs(pool);
     if (!needsRestart) return;
     const previousRunner = runner;
     runner = await startRunner();
@@ -72,7 +71,7 @@ export async function startMailWorker(
     async stop(): Promise<void> {
       clearInterval(recoveryTimer);
       await runExclusively(() => runner.stop());
-      await db.destroy();
+      await pool.end();
     },
   };
 }
