@@ -59,7 +59,7 @@ export interface MapText {
 
 export interface MapSettings {
   appearance: PinAppearance;
-  /** The ring and badge of a recently stocked water. */
+  /** The ring of a recently stocked water. */
   freshnessColor: string;
   text: MapText;
 }

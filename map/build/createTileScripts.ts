@@ -7,6 +7,7 @@ import {
   DATA_ZOOM_OFFSET,
   getTileKey,
   MAX_DATA_ZOOM,
+  MAX_SETTLEMENT_RADIUS_PIXELS,
   MIN_ZOOM,
   TILE_CALLBACK,
   type TileCoordinates,
@@ -15,11 +16,14 @@ import type { TileLayers } from './createTileLayers';
 
 const EXTENT = 4096;
 const UNITS_PER_PIXEL = EXTENT / DATA_TILE_SIZE;
-const TOLERANCE_PIXELS = 0.35;
+const TOLERANCE_PIXELS = 0.45;
 /** Enough to fill a tablet whose center is at the edge of the region. */
 const MARGIN_TILE_COUNT = 2;
 /** How far a layer's paint reaches beyond its geometry. */
-const bufferPixels: Record<string, number> = { labels: 0, settlements: 128 };
+const bufferPixels: Record<string, number> = {
+  labels: 0,
+  settlements: MAX_SETTLEMENT_RADIUS_PIXELS,
+};
 const DEFAULT_BUFFER_PIXELS = 20;
 
 function getTileX(lng: number, z: number): number {

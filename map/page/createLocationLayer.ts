@@ -44,12 +44,12 @@ export function createLocationLayer(map: L.Map) {
   const showRings = createKeyedLayers<MapRing & { key: string }>(map, createRing);
   const showUserDots = createKeyedLayers<UserFix & { key: string }>(map, createUserDot);
   return {
-    /** Returns the area that labels must avoid. */
-    draw({ ring, userFix }: MapState): Box[] {
-      showRings(toKeyedItems(ring));
-      showUserDots(toKeyedItems(userFix));
-      if (!userFix) return [];
-      return [{ ...map.project(userFix), width: DOT_SIZE_PIXELS, height: DOT_SIZE_PIXELS }];
+    async draw({ ring, userFix }: MapState): Promise<void> {
+      await Promise.all([showRings(toKeyedItems(ring)), showUserDots(toKeyedItems(userFix))]);
     },
+
+    /** The areas that labels must avoid. */
+    getObstacles: ({ userFix }: MapState): Box[] =>
+      userFix ? [{ ...map.project(userFix), width: DOT_SIZE_PIXELS, height: DOT_SIZE_PIXELS }] : [],
   };
 }

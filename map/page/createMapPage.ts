@@ -11,7 +11,7 @@ import { createLabelLayer } from './labels/createLabelLayer';
 import { createPinLayer } from './pins/createPinLayer';
 import { createPondLayer } from './pins/createPondLayer';
 import { createShapeLayer } from './pins/createShapeLayer';
-import { waitForFrameBudget } from './waitForFrameBudget';
+import { enforceFrameBudget, waitForFrameBudget } from './frameBudget';
 
 const PAN_REDRAW_INTERVAL_MS = 250;
 
@@ -46,7 +46,9 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
   const footer = createFooter(map, settings.text);
 
   function updateBusyState(): void {
-    container.setAttribute('aria-busy', String(hasPendingDraw || baseLayer.isLoading()));
+    const isBusy = hasPendingDraw || baseLayer.isLoading();
+    container.setAttribute('aria-busy', String(isBusy));
+    if (!isBusy) enforceFrameBudget();
   }
 
   /** Draws all that lies over the tiles. Labels come last, because they avoid everything else. */
@@ -58,16 +60,22 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
 
     await waitForFrameBudget();
     if (!isCurrent()) return;
-    const obstacles = [...locationLayer.draw(state), ...footer.draw(state.insets)];
-    const symbols = pinLayer.draw(state);
-    shapeLayer.draw(state);
+    const obstacles = [...locationLayer.getObstacles(state), ...footer.draw(state.insets)];
+    const symbols = pinLayer.layOutSymbols(state);
+    const [tiles] = await Promise.all([
+      loadVisibleTiles(map),
+      locationLayer.draw(state),
+      pinLayer.draw(symbols),
+      shapeLayer.draw(state),
+    ]);
 
-    const tiles = await loadVisibleTiles(map);
     await waitForFrameBudget();
     if (!isCurrent()) return;
-    pondLayer.draw(symbols, tiles);
-    labelLayer.draw({ tiles, symbols, obstacles, insets: state.insets });
-    hasPendingDraw = false;
+    await Promise.all([
+      pondLayer.draw(symbols, tiles),
+      labelLayer.draw({ tiles, symbols, obstacles, insets: state.insets }),
+    ]);
+    if (isCurrent()) hasPendingDraw = false;
     updateBusyState();
   }
 
@@ -87,6 +95,8 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
   }
 
   container.inert = !state.isInteractive;
+  container.style.setProperty('--freshness-color', settings.freshnessColor);
+  container.style.setProperty('--special-law-color', settings.appearance.special_law_water.color);
   baseLayer.on('loading load', updateBusyState);
   map.on('moveend', requestDraw);
   map.on('move', L.Util.throttle(requestDraw, PAN_REDRAW_INTERVAL_MS, undefined));

@@ -24,5 +24,6 @@ export const palette = {
   road: '#fffdf6',
   roadCasing: '#aea888',
   ring: '#1e3a2b',
+  mixedCluster: '#1e3a2b',
   leaderLine: '#39422f',
 } as const;

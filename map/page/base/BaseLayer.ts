@@ -1,12 +1,12 @@
 import Point from '@mapbox/point-geometry';
 import * as L from 'leaflet';
 import { paint } from 'protomaps-leaflet';
-import { waitForFrameBudget } from '../waitForFrameBudget';
+import { DISPLAY_TILE_SIZE } from '../../tileFormat';
+import { exhaustFrameBudget, waitForFrameBudget } from '../frameBudget';
 import { paintRules } from './paintRules';
-import { paintWoodland } from './symbolizers';
+import { paintWoodland } from './paintWoodland';
 import { tileView } from './tileView';
 
-const TILE_SIZE = 256;
 /** Features this far outside a tile, in data tile pixels, can still paint into it. */
 const PAINT_MARGIN_PIXELS = 16;
 
@@ -15,22 +15,24 @@ async function paintTile(canvas: HTMLCanvasElement, coordinates: L.Coords): Prom
   await waitForFrameBudget();
   if (!canvas.isConnected) return;
 
-  canvas.width = canvas.height = Math.round(TILE_SIZE * devicePixelRatio);
+  canvas.width = canvas.height = Math.round(DISPLAY_TILE_SIZE * devicePixelRatio);
   const context = canvas.getContext('2d', { alpha: false });
   if (!context) return;
-  context.scale(canvas.width / TILE_SIZE, canvas.width / TILE_SIZE);
-  context.lineJoin = 'round';
+  context.scale(canvas.width / DISPLAY_TILE_SIZE, canvas.width / DISPLAY_TILE_SIZE);
+  context.lineJoin = 'bevel';
 
-  const origin = new Point(coordinates.x, coordinates.y).mult(TILE_SIZE);
+  const origin = new Point(coordinates.x, coordinates.y).mult(DISPLAY_TILE_SIZE);
   const margin = PAINT_MARGIN_PIXELS * tile.scale;
   const bounds = {
     minX: origin.x - margin,
     minY: origin.y - margin,
-    maxX: origin.x + TILE_SIZE + margin,
-    maxY: origin.y + TILE_SIZE + margin,
+    maxX: origin.x + DISPLAY_TILE_SIZE + margin,
+    maxY: origin.y + DISPLAY_TILE_SIZE + margin,
   };
   paintWoodland(context, tile, origin);
   paint(context, coordinates.z, new Map([['', [tile]]]), null, paintRules, bounds, origin, false);
+  // Rasterizing the tile happens later in the frame, and costs several times as much.
+  exhaustFrameBudget();
 }
 
 /**

@@ -8,12 +8,13 @@ import {
 } from 'protomaps-leaflet';
 import { MAX_ZOOM, type TileLayerName } from '../../tileFormat';
 import { palette } from '../palette';
-import { waterSymbolizer } from './symbolizers';
+import { createWaterSymbolizer } from './createWaterSymbolizer';
 
 type Rule = PaintRule & { dataLayer: TileLayerName };
 type Width = (zoom: number) => number;
 
 const STATE_VIEW_ZOOM = 6;
+const HAIRLINE_WIDTH = 0.7;
 
 /** A width in pixels that grows from the view of the whole state to the highest zoom. */
 function scaleWidth(stateViewWidth: number, maxZoomWidth: number): Width {
@@ -37,18 +38,34 @@ function createLineRule(dataLayer: TileLayerName, { kind, minzoom, ...style }: L
     dataLayer,
     minzoom,
     filter: kind ? (_zoom, { props }) => props.kind === kind : undefined,
-    symbolizer: new LineSymbolizer({ ...style, lineCap: 'round', lineJoin: 'round' }),
+    symbolizer: new LineSymbolizer({ ...style, lineCap: 'round', lineJoin: 'bevel' }),
   };
 }
 
 const roadStyles = {
-  local: { color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.1, 2.6) },
-  state: { color: palette.road, casing: palette.roadCasing, width: scaleWidth(0.4, 4) },
-  us: { color: palette.highway, casing: palette.highwayCasing, width: scaleWidth(0.6, 5) },
+  local: {
+    color: palette.road,
+    casing: palette.roadCasing,
+    width: scaleWidth(0.1, 2.6),
+    casedMinZoom: 11,
+  },
+  state: {
+    color: palette.road,
+    casing: palette.roadCasing,
+    width: scaleWidth(0.4, 4),
+    casedMinZoom: 10,
+  },
+  us: {
+    color: palette.highway,
+    casing: palette.highwayCasing,
+    width: scaleWidth(0.6, 5),
+    casedMinZoom: 8,
+  },
   interstate: {
     color: palette.interstate,
     casing: palette.interstateCasing,
     width: scaleWidth(1.2, 6),
+    casedMinZoom: 0,
   },
 };
 const getCasingWidth = scaleWidth(0.8, 2.2);
@@ -57,14 +74,16 @@ const getCasingWidth = scaleWidth(0.8, 2.2);
 function createRoadRules(kinds: (keyof typeof roadStyles)[]): Rule[] {
   const styles = kinds.map(kind => ({ kind, ...roadStyles[kind] }));
   return [
-    ...styles.map(({ kind, casing, width }) =>
+    ...styles.map(({ kind, casing, width, casedMinZoom }) =>
       createLineRule('roads', {
         kind,
         color: casing,
-        width: zoom => width(zoom) + getCasingWidth(zoom),
+        width: zoom => (zoom < casedMinZoom ? HAIRLINE_WIDTH : width(zoom) + getCasingWidth(zoom)),
       }),
     ),
-    ...styles.map(({ kind, color, width }) => createLineRule('roads', { kind, color, width })),
+    ...styles.map(({ kind, color, width, casedMinZoom }) =>
+      createLineRule('roads', { kind, color, width, minzoom: casedMinZoom }),
+    ),
   ];
 }
 
@@ -119,11 +138,11 @@ export const paintRules: Rule[] = [
       width: 1,
     }),
   },
-  { dataLayer: 'lakes', symbolizer: waterSymbolizer },
+  { dataLayer: 'lakes', symbolizer: createWaterSymbolizer(10) },
   createLineRule('outside', { color: palette.border, width: scaleWidth(0.9, 1.5) }),
   // Some sources class ferry routes as local roads.
   ...createRoadRules(['local']),
-  { dataLayer: 'sea', symbolizer: waterSymbolizer },
+  { dataLayer: 'sea', symbolizer: createWaterSymbolizer(11) },
   createLineRule('roads', {
     kind: 'ferry',
     color: palette.shoreline,

@@ -1,5 +1,5 @@
 import type * as L from 'leaflet';
-import { PmtilesSource, TileCache, View, type PreparedTile } from 'protomaps-leaflet';
+import { PmtilesSource, TileCache, toIndex, View, type PreparedTile } from 'protomaps-leaflet';
 import {
   DATA_TILE_SIZE,
   DATA_ZOOM_OFFSET,
@@ -48,12 +48,20 @@ export const tileView = new View(
 /** A vertex of `data` is at `origin + vertex * scale`, in map pixels at the current zoom. */
 export type VisibleTile = Pick<PreparedTile, 'data' | 'origin' | 'scale'>;
 
+/** A decoded tile is large, and quick to load again from the app's own files. */
+function evictOtherTiles(tiles: PreparedTile[]): void {
+  const { cache } = tileView.tileCache;
+  const keptKeys = new Set(tiles.map(tile => toIndex(tile.dataTile)));
+  for (const key of cache.keys()) if (!keptKeys.has(key)) cache.delete(key);
+}
+
 export async function loadVisibleTiles(map: L.Map): Promise<VisibleTile[]> {
   const tileZoom = Math.round(map.getZoom());
   const zoomScale = map.getZoomScale(map.getZoom(), tileZoom);
   const { x: minX, y: minY } = map.project(map.getBounds().getNorthWest(), tileZoom);
   const { x: maxX, y: maxY } = map.project(map.getBounds().getSouthEast(), tileZoom);
   const tiles = await tileView.getBbox(tileZoom, { minX, minY, maxX, maxY });
+  evictOtherTiles(tiles);
   return tiles.map(({ data, origin, scale }) => ({
     data,
     origin: origin.mult(zoomScale),

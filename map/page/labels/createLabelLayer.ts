@@ -75,17 +75,19 @@ export function createLabelLayer(map: L.Map) {
   let previousOffsets = new Map<string, Offset>();
   map.createPane(LABEL_PANE).setAttribute('aria-hidden', 'true');
 
-  const showLabels = createKeyedLayers<PlacedLabel & { key: string }>(map, label =>
-    L.marker(map.unproject([label.anchor.x, label.anchor.y]), {
-      icon: L.divIcon({
-        html: createLabelElement(label),
-        className: `label label-${label.styleName}`,
-        iconSize: [0, 0],
+  const showLabels = createKeyedLayers<PlacedLabel & { key: string; position: L.LatLng }>(
+    map,
+    label =>
+      L.marker(label.position, {
+        icon: L.divIcon({
+          html: createLabelElement(label),
+          className: `label label-${label.styleName}`,
+          iconSize: [0, 0],
+        }),
+        pane: LABEL_PANE,
+        interactive: false,
+        keyboard: false,
       }),
-      pane: LABEL_PANE,
-      interactive: false,
-      keyboard: false,
-    }),
   );
 
   function getViewBox({ top, bottom }: MapInsets): Box {
@@ -95,7 +97,7 @@ export function createLabelLayer(map: L.Map) {
   }
 
   return {
-    draw({ tiles, symbols, obstacles, insets }: LabelScene): void {
+    draw({ tiles, symbols, obstacles, insets }: LabelScene): Promise<void> {
       const zoom = map.getZoom();
       const tileCandidates = listTileCandidates(tiles, zoom);
       const namedSymbols = zoom >= PIN_NAME_MIN_ZOOM ? symbols : [];
@@ -112,7 +114,13 @@ export function createLabelLayer(map: L.Map) {
         measureLabel,
       });
       previousOffsets = new Map(labels.map(({ id, offset }) => [id, offset]));
-      showLabels(labels.map(label => ({ ...label, key: [label.id, label.offset].join() })));
+      return showLabels(
+        labels.map(label => ({
+          ...label,
+          position: map.unproject([label.anchor.x, label.anchor.y]),
+          key: [label.id, label.offset].join(),
+        })),
+      );
     },
   };
 }

@@ -4,6 +4,8 @@ import { labelStyles, type LabelStyleName } from './labelStyles';
 import type { LabelText } from './measureLabel';
 
 const SYMBOL_GAP_PIXELS = 2.5;
+/** A name further than this from its town would mislead. */
+const MAX_ANCHOR_GAP_PIXELS = 20;
 const NUDGE_PIXELS = 22;
 const LINE_CLEARANCE_PIXELS = 11;
 
@@ -63,7 +65,14 @@ export function listOffsets(
       // A town whose dot is under a pin is named beside that pin.
       const isTown = styleName === 'city' || styleName === 'town';
       const covers = isTown ? obstacles.filter(obstacle => hasCenterInside(anchor, obstacle)) : [];
-      return [anchor, ...covers].flatMap(symbol => listOffsetsBeside(symbol, anchor, text));
+      const coverOffsets = covers
+        .flatMap(cover => listOffsetsBeside(cover, anchor, text))
+        .filter(
+          ([x, y]) =>
+            Math.max(Math.abs(x) - text.width / 2, Math.abs(y) - text.height / 2) <=
+            MAX_ANCHOR_GAP_PIXELS,
+        );
+      return [...listOffsetsBeside(anchor, anchor, text), ...coverOffsets];
     }
   }
 }

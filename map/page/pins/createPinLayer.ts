@@ -1,17 +1,25 @@
 import * as L from 'leaflet';
+import { linear } from 'protomaps-leaflet';
 import type { MapPin, MapSettings, MapState, MapView } from '../../protocol';
 import { MAX_ZOOM } from '../../tileFormat';
 import type { Box } from '../box';
 import { createKeyedLayers } from '../createKeyedLayers';
-import { createPinIndex, PIN_TARGET_PIXELS, type PinCluster } from './createPinIndex';
+import { clusterPins, type PinCluster, type PinItem } from './clusterPins';
+import { getSymbolBox, PIN_TARGET_PIXELS } from './createPinButton';
 import { createPinMarker, type PinPlacement } from './createPinMarker';
-import { getSymbolBox } from './drawSymbol';
 import { getFanOffsets } from './getFanOffsets';
 
-/** The fraction of the view that is also drawn beyond each edge. */
-const VIEW_PADDING = 0.15;
-/** Below this zoom clusters are coarser, which leaves room for the names of cities. */
-const OVERVIEW_MAX_ZOOM = 8.75;
+/** Fractions of the view's size beyond each of its edges. */
+const DRAWN_PADDING = 0.05;
+const CLUSTERED_PADDING = 0.25;
+
+/** By zoom. In an overview clusters are coarser, which leaves room for the names of towns. */
+const getClusterRadiusPixels = linear([
+  [8.5, 56],
+  [9.5, 36],
+]);
+/** Pressing a cluster zooms until its members span about this much. */
+const EXPANDED_SPAN_PIXELS = 160;
 
 export interface PinSymbol extends PinPlacement {
   box: Box;
@@ -22,75 +30,78 @@ interface PinLayerHandlers {
   onClusterPress(expandedView: MapView): void;
 }
 
-function getClusterZoom(zoom: number): number {
-  return Math.floor(zoom < OVERVIEW_MAX_ZOOM ? zoom - 0.25 : zoom + 0.5);
+function filterInside<Item extends PinItem>(items: Item[], bounds: L.LatLngBounds): Item[] {
+  const { lat: south, lng: west } = bounds.getSouthWest();
+  const { lat: north, lng: east } = bounds.getNorthEast();
+  return items.filter(({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east);
 }
 
 export function createPinLayer(map: L.Map, settings: MapSettings, handlers: PinLayerHandlers) {
-  let index = createPinIndex([]);
+  let cache: { pins: MapPin[]; zoom: number; bounds: L.LatLngBounds; items: PinItem[] } | undefined;
 
-  function handlePress(item: MapPin | PinCluster): void {
+  function handlePress(item: PinItem): void {
     if ('id' in item) return handlers.onPinPress(item.id);
-    const zoom = Math.max(index.getExpansionZoom(item) + 0.25, map.getZoom() + 1);
-    handlers.onClusterPress({ center: item, zoom });
+    const extent = L.bounds(item.members.map(pin => map.project(pin)));
+    const scale = EXPANDED_SPAN_PIXELS / extent.getSize().distanceTo([0, 0]);
+    const zoom = map.getZoom() + Math.max(1, Math.log2(scale));
+    handlers.onClusterPress({ center: map.unproject(extent.getCenter()), zoom });
   }
 
-  const showMarkers = createKeyedLayers<PinPlacement>(map, placement =>
-    createPinMarker(placement, settings, () => handlePress(placement.item)),
-  );
+  function findItems(pins: MapPin[]): PinItem[] {
+    const zoom = map.getZoom();
+    const drawnBounds = map.getBounds().pad(DRAWN_PADDING);
+    if (cache?.pins !== pins || cache.zoom !== zoom || !cache.bounds.contains(drawnBounds)) {
+      const bounds = map.getBounds().pad(CLUSTERED_PADDING);
+      const radius = getClusterRadiusPixels(zoom);
+      cache = { pins, zoom, bounds, items: clusterPins(filterInside(pins, bounds), zoom, radius) };
+    }
+    return filterInside(cache.items, drawnBounds);
+  }
 
   /** Spreads a cluster's pins around it, in the order of their bearings. */
   function fanOutCluster(cluster: PinCluster) {
     const center = map.project(cluster);
     const getAngle = (pin: MapPin) => Math.atan2(cluster.lat - pin.lat, pin.lng - cluster.lng);
-    const offsets = getFanOffsets(cluster.count, PIN_TARGET_PIXELS);
-    return index
-      .getMembers(cluster)
+    const offsets = getFanOffsets(cluster.members.length, PIN_TARGET_PIXELS);
+    return [...cluster.members]
       .sort((a, b) => getAngle(a) - getAngle(b))
-      .map((item, order) => ({
+      .map((item, index) => ({
         item,
-        position: map.unproject(center.add(offsets[order] ?? [0, 0])),
+        position: map.unproject(center.add(offsets[index] ?? [0, 0])),
       }));
   }
 
-  function findVisibleItems(): Pick<PinPlacement, 'item' | 'position'>[] {
-    const view = map.getBounds().pad(VIEW_PADDING);
-    const bounds = {
-      south: view.getSouth(),
-      west: view.getWest(),
-      north: view.getNorth(),
-      east: view.getEast(),
-    };
-    // No zoom separates pins at the same position, so the highest zoom fans clusters out.
-    const isMaxZoom = map.getZoom() >= MAX_ZOOM;
-    return index
-      .findItems(bounds, getClusterZoom(map.getZoom()))
-      .flatMap(item =>
-        isMaxZoom && 'count' in item ? fanOutCluster(item) : [{ item, position: L.latLng(item) }],
-      );
-  }
-
   return {
-    draw({ pins, selectedPinId }: MapState): PinSymbol[] {
-      if (index.pins !== pins) {
-        index = createPinIndex(pins);
-        showMarkers([]);
-      }
-      const items = findVisibleItems();
+    layOutSymbols({ pins, selectedPinId }: MapState): PinSymbol[] {
+      // No zoom separates pins at the same position, so the highest zoom fans clusters out.
+      const isMaxZoom = map.getZoom() >= MAX_ZOOM;
+      const placements = findItems(pins).flatMap(item =>
+        isMaxZoom && 'members' in item ? fanOutCluster(item) : [{ item, position: L.latLng(item) }],
+      );
       const selectedPin = selectedPinId && pins.find(pin => pin.id === selectedPinId);
       // The selected pin shows even while it is a member of a cluster.
-      if (selectedPin && !items.some(({ item }) => item === selectedPin)) {
-        items.push({ item: selectedPin, position: L.latLng(selectedPin) });
+      if (selectedPin && !placements.some(({ item }) => item === selectedPin)) {
+        placements.push({ item: selectedPin, position: L.latLng(selectedPin) });
       }
-      const symbols = items.map(({ item, position }) => {
+      return placements.map(({ item, position }) => {
         const isSelected = item === selectedPin;
-        const id = 'id' in item ? item.id : item.clusterId;
-        const key = [id, position.lat, position.lng, isSelected].join();
+        const identity =
+          'id' in item ? [item.id, item.name, item.hasSpecialLaw] : item.members.length;
+        const key = [
+          identity,
+          item.type,
+          item.freshness,
+          position.lat,
+          position.lng,
+          isSelected,
+        ].join();
         const box = getSymbolBox(item, isSelected, map.project(position));
         return { key, item, position, isSelected, box };
       });
-      showMarkers(symbols);
-      return symbols;
     },
+
+    draw: createKeyedLayers<PinPlacement>(map, placement =>
+      createPinMarker(placement, settings, () => handlePress(placement.item)),
+    ),
   };
 }

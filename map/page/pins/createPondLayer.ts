@@ -1,11 +1,16 @@
 import Point from '@mapbox/point-geometry';
 import * as L from 'leaflet';
-import { pointInPolygon, pointMinDistToLines } from 'protomaps-leaflet';
+import {
+  pointInPolygon,
+  pointMinDistToLines,
+  pointMinDistToPoints,
+  type Feature,
+} from 'protomaps-leaflet';
 import type { MapPin } from '../../protocol';
 import type { VisibleTile } from '../base/tileView';
 import { createKeyedLayers } from '../createKeyedLayers';
 import { palette } from '../palette';
-import type { PinCluster } from './createPinIndex';
+import type { PinItem } from './clusterPins';
 import type { PinSymbol } from './createPinLayer';
 
 /** At lower zooms a disc that showed around its pin would be as large as a great lake. */
@@ -17,20 +22,26 @@ const SHORE_TOLERANCE_PIXELS = 16;
 const FLOWING_WATER_PATTERN =
   /\b(river|stream|brook|creek|branch|outlet|inlet)\b(?!.*\b(pond|lake)\b)/i;
 
-function isPondPin(item: MapPin | PinCluster): item is MapPin {
+function isPondPin(item: PinItem): item is MapPin {
   const isWater = item.type === 'stocked_water' || item.type === 'special_law_water';
   return isWater && 'name' in item && !item.geometry && !FLOWING_WATER_PATTERN.test(item.name);
+}
+
+function isNearLake(point: Point, { bbox, geom }: Feature, tolerance: number): boolean {
+  const { minX, minY, maxX, maxY } = bbox;
+  const boxDistance = Math.max(minX - point.x, point.x - maxX, minY - point.y, point.y - maxY);
+  if (boxDistance > tolerance) return false;
+  return pointInPolygon(point, geom) || pointMinDistToLines(point, geom) < tolerance;
 }
 
 function hasShoreline({ x, y }: L.Point, tiles: VisibleTile[]): boolean {
   return tiles.some(({ data, origin, scale }) => {
     const point = new Point(x, y).sub(origin).div(scale);
     const tolerance = SHORE_TOLERANCE_PIXELS / scale;
-    return data.get('lakes')?.some(({ bbox: { minX, minY, maxX, maxY }, geom }) => {
-      const boxDistance = Math.max(minX - point.x, point.x - maxX, minY - point.y, point.y - maxY);
-      if (boxDistance > tolerance) return false;
-      return pointInPolygon(point, geom) || pointMinDistToLines(point, geom) < tolerance;
-    });
+    return (
+      data.get('lakes')?.some(lake => isNearLake(point, lake, tolerance)) ||
+      data.get('ponds')?.some(pond => pointMinDistToPoints(point, pond.geom) < tolerance)
+    );
   });
 }
 
@@ -51,11 +62,11 @@ export function createPondLayer(map: L.Map) {
   );
 
   return {
-    draw(symbols: PinSymbol[], tiles: VisibleTile[]): void {
+    draw(symbols: PinSymbol[], tiles: VisibleTile[]): Promise<void> {
       const zoomExcess = map.getZoom() - DISC_MIN_ZOOM;
       if (zoomExcess < 0) return showDiscs([]);
       const radius = MIN_DISC_RADIUS_PIXELS + zoomExcess * DISC_GROWTH_PIXELS_PER_ZOOM;
-      showDiscs(
+      return showDiscs(
         symbols
           .map(({ item }) => item)
           .filter(isPondPin)

@@ -1,5 +1,4 @@
 import * as L from 'leaflet';
-import { getGeometryBox } from '../../../domain/geo/boundingBox';
 import type { Geometry } from '../../../domain/geo/geometry';
 import type { MapPin, MapState, PinAppearance } from '../../protocol';
 import { createKeyedLayers } from '../createKeyedLayers';
@@ -24,10 +23,15 @@ export function createShapeLayer(
   let indexedPins: MapPin[] = [];
   let shapes: Shape[] = [];
 
-  function createShape(pin: MapPin, geometry: Geometry): Shape {
-    const { south, west, north, east } = getGeometryBox(geometry);
-    const bounds = L.bounds(map.project([north, west], 0), map.project([south, east], 0));
-    return { pin, geometry, bounds };
+  function projectBounds(bounds: L.LatLngBounds): L.Bounds {
+    return L.bounds(map.project(bounds.getNorthWest(), 0), map.project(bounds.getSouthEast(), 0));
+  }
+
+  function createShapes(pin: MapPin, geometry: Geometry): Shape[] {
+    const degrees = L.geoJSON(geometry).getBounds();
+    if (!degrees.isValid()) return [];
+    const bounds = projectBounds(degrees);
+    return [{ pin, geometry, bounds }];
   }
 
   const showShapes = createKeyedLayers<Shape & { key: string; isSelected: boolean }>(
@@ -47,23 +51,19 @@ export function createShapeLayer(
   );
 
   return {
-    draw({ pins, selectedPinId }: MapState): void {
+    draw({ pins, selectedPinId }: MapState): Promise<void> {
       if (indexedPins !== pins) {
         indexedPins = pins;
-        shapes = pins.flatMap(pin => (pin.geometry ? createShape(pin, pin.geometry) : []));
-        showShapes([]);
+        shapes = pins.flatMap(pin => (pin.geometry ? createShapes(pin, pin.geometry) : []));
+        void showShapes([]);
       }
-      const view = map.getBounds();
-      const viewBounds = L.bounds(
-        map.project(view.getNorthWest(), 0),
-        map.project(view.getSouthEast(), 0),
-      );
+      const viewBounds = projectBounds(map.getBounds());
       const minSpan = MIN_SHAPE_SPAN_PIXELS / 2 ** map.getZoom();
       const visibleShapes = shapes.filter(
         ({ bounds }) =>
           bounds.intersects(viewBounds) && bounds.getSize().distanceTo([0, 0]) >= minSpan,
       );
-      showShapes(
+      return showShapes(
         visibleShapes.map(shape => {
           const isSelected = shape.pin.id === selectedPinId;
           return { ...shape, isSelected, key: `${shape.pin.id},${isSelected}` };

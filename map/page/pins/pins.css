@@ -1,8 +1,12 @@
 .pin {
-  display: block;
-  width: 100%;
-  height: 100%;
+  position: absolute;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  width: 44px;
+  height: 44px;
   padding: 0;
+  margin: -22px;
   border: 0;
   border-radius: 50%;
   background: none;
@@ -14,45 +18,74 @@
   opacity: 0.7;
 }
 
-.pin svg {
-  display: block;
-  overflow: visible;
+.pin.selected::before {
+  content: '';
+  position: absolute;
+  top: 34px;
+  left: 10px;
+  border: solid transparent;
+  border-width: 20px 12px 0;
+  border-top-color: #1e3a2b;
+}
+
+.disc {
+  position: relative;
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  box-sizing: border-box;
+  border: 2px solid white;
+  border-radius: 50%;
+  background: currentcolor;
+  box-shadow: 0 1px 0 1px rgb(20 30 20 / 25%);
   pointer-events: none;
 }
 
-.pin .shadow {
-  fill: rgb(20 30 20 / 28%);
+.disc svg {
+  width: 72%;
+  fill: white;
 }
 
-.pin .disc {
-  stroke: white;
-  stroke-width: 2;
-  stroke-linejoin: round;
-}
-
-.pin .ring {
-  fill: none;
-  stroke-linecap: round;
-}
-
-.pin .ring-casing {
-  stroke: #7a4a10;
-}
-
-.pin text {
+.disc.cluster {
+  border: 2.5px solid;
+  background: white;
+  box-shadow:
+    0 0 0 1px white,
+    0 1px 0 2px rgb(20 30 20 / 20%);
   font-size: 13px;
   font-weight: 700;
-  text-anchor: middle;
 }
 
-.law-mark {
-  stroke: white;
-  stroke-width: 1.5;
+/* A whole ring for this week and its lower half for this month, as in the app's FreshnessSymbol. */
+.stocked-week::before,
+.stocked-month::before {
+  content: '';
+  position: absolute;
+  inset: -6px;
+  border: 3px solid var(--freshness-color);
+  border-radius: 50%;
 }
 
-.law-mark path {
-  stroke-width: 2;
-  stroke-linecap: round;
+.stocked-month::before {
+  top: 50%;
+  border-top: 0;
+  border-radius: 0 0 40px 40px;
+}
+
+.special-law::after {
+  content: '!';
+  position: absolute;
+  top: -7px;
+  right: -7px;
+  width: 13px;
+  border: 1.5px solid white;
+  border-radius: 50%;
+  background: var(--special-law-color);
+  color: white;
+  font-size: 12px;
+  font-weight: 700;
+  line-height: 13px;
 }
 
 .user-dot,

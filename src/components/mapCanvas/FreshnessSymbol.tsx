@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { Freshness } from '../../../domain/places/placeQuery';
 import { colors } from '../../theme';
 import { Icon } from '../common/Icon';
-import { placeAppearance } from './placeAppearance';
+import { freshnessColor, placeAppearance } from './placeAppearance';
 
 interface FreshnessSymbolProps {
   freshness: Freshness;
@@ -23,7 +23,7 @@ export function FreshnessSymbol({ freshness, size = 28 }: FreshnessSymbolProps) 
           <Path
             d={ringPaths[freshness]}
             fill="none"
-            stroke={colors.caution}
+            stroke={freshnessColor}
             strokeWidth={4}
             strokeLinecap="round"
           />

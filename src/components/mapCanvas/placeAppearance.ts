@@ -1,5 +1,5 @@
 import type { PinAppearance } from '../../../map/protocol';
-import { placeColors } from '../../theme/colors';
+import { colors, placeColors } from '../../theme/colors';
 
 /** The icon and disc color of each place type, for pins and for `IconDisc`. */
 export const placeAppearance: PinAppearance = {
@@ -11,3 +11,6 @@ export const placeAppearance: PinAppearance = {
   tagging_station: { icon: 'tag', color: placeColors.tagging_station },
   game_processor: { icon: 'food-steak', color: placeColors.game_processor },
 };
+
+/** The ring of a recently stocked water. It must show on the light map and on dark panels. */
+export const freshnessColor = colors.offline;
