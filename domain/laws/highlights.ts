@@ -57,7 +57,8 @@ function skipToFirstMatch(text: string, prefixes: readonly string[]): string {
 /** About three lines of `body` around its best match, or from its start, cut between words. */
 export function createSnippet(body: string, prefixes: readonly string[]): string {
   const paragraphs = splitParagraphs(body);
-  const remainder = paragraphs.slice(findBestParagraphIndex(paragraphs, prefixes)).join(' ');
+  const startIndex = findBestParagraphIndex(paragraphs, prefixes);
+  const remainder = (startIndex > 0 ? ELLIPSIS : '') + paragraphs.slice(startIndex).join(' ');
   const text = skipToFirstMatch(remainder, prefixes);
   if (text.length <= SNIPPET_LENGTH) return text;
   return text.slice(0, SNIPPET_LENGTH).replace(/[.,;:]?\s+\S*$/, '') + ELLIPSIS;

@@ -38,8 +38,15 @@ function SpecialLawCard({ section }: { section: LawSection }) {
   );
 }
 
+interface PlaceLawsProps {
+  place: Place;
+  specialLaws: LawSection[];
+  /** The phone's copy of the laws could not be revalidated. */
+  isStale: boolean;
+}
+
 /** Every special law in full, then the general law, which applies everywhere. */
-export function PlaceLaws({ place, specialLaws }: { place: Place; specialLaws: LawSection[] }) {
+export function PlaceLaws({ place, specialLaws, isStale }: PlaceLawsProps) {
   const { t } = useTranslation();
   const { activity, category } = placeProfiles[place.type];
   const isTextMissing = place.type === 'special_law_water' && specialLaws.length === 0;
@@ -50,7 +57,7 @@ export function PlaceLaws({ place, specialLaws }: { place: Place; specialLaws: L
     if (category === 'business' || place.type === 'water_access') {
       return t('placeDetail.laws.statewideRules');
     }
-    return t('placeDetail.laws.generalApplies');
+    return t(isStale ? 'placeDetail.laws.generalAppliesStale' : 'placeDetail.laws.generalApplies');
   }
 
   return (

@@ -53,7 +53,6 @@ export function buildShareMessage(match: PlaceMatch, specialLaws: LawSection[]):
     hasSpecialLaw && lawTitles.size === 0 && i18n.t('placeDetail.laws.textMissingTitle'),
     joinFacts([place.hours, place.phone]),
     formatPosition(place),
-    `https://www.openstreetmap.org/?mlat=${place.lat}&mlon=${place.lng}`,
   ]
     .filter(Boolean)
     .join('\n');

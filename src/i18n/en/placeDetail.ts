@@ -29,6 +29,7 @@ export const placeDetail = {
     readSection: 'Read the law section',
     readNamedSection: 'Read the law section: {{title}}',
     generalApplies: 'No special law is listed here. The general law still applies.',
+    generalAppliesStale: 'The general law applies. Your saved copy lists no special law here, but could not be checked for updates.',
     statewideRules: 'The statewide rules.',
     textMissingTitle: 'A special law applies here',
     textMissingMessage: 'Its text is not in the app yet. Ask the agency before you fish.',

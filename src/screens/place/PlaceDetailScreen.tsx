@@ -35,7 +35,7 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
       onRefresh={state.refresh}
     >
       <PlaceActions match={match} destination={destination} specialLaws={specialLaws} />
-      <PlaceLaws place={place} specialLaws={specialLaws} />
+      <PlaceLaws place={place} specialLaws={specialLaws} isStale={state.error !== null} />
       <StockingSection place={place} />
       <PlaceFacts place={place} />
       {category !== 'business' && <DaylightSection position={destination} />}

@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { buildLawSection } from '../../test/factories/laws';
+import { buildPlace } from '../../test/factories/places';
+import { createLawSearch } from './createLawSearch';
+import { splitHighlights } from './highlights';
+
+const places = [
+  buildPlace({ id: 'froid', name: 'St. Froid Lake', town: 'Winterville' }),
+  buildPlace({ id: 'long-lake', name: 'Long Lake', town: 'Bridgton' }),
+  buildPlace({ id: 'tyler', name: 'Tyler Pond', town: 'Manchester' }),
+];
+const sections = [
+  buildLawSection({ id: 'bait', title: 'Live bait', body: 'The limit is lower for fly anglers.' }),
+  buildLawSection({ id: 'bag', title: 'Bag limit', body: 'Two salmon a day.' }),
+  buildLawSection({ id: 'fly', title: 'Fly only', placeIds: ['long-lake', 'tyler', 'removed'] }),
+  buildLawSection({ id: 'motors', title: 'No motors', placeIds: ['froid'] }),
+];
+const search = createLawSearch(sections, id => places.find(place => place.id === id));
+
+test.each([
+  ['ranks a title above a body', 'limit', ['bag', 'bait']],
+  ['ignores case, accents and punctuation', '  SÁLMON! ', ['bag']],
+  ['matches the start of a word', 'salm', ['bag']],
+  ['does not match the middle of a word', 'mon', []],
+  ['finds the singular of a plural', 'limits', ['bag', 'bait']],
+  ['needs every word, in any order', 'anglers live', ['bait']],
+  ['forgives a typo', 'slamon', ['bag']],
+  ['finds a section by the name of its water', 'tyler pond', ['fly']],
+  ['finds a section by the town of its water', 'winterville', ['motors']],
+  ['reads "Saint" as "St."', 'saint froid', ['motors']],
+  ['combines a water with a word of the text', 'tyler fly', ['fly']],
+  ['does not combine the names of two waters', 'long pond', []],
+])('%s', (_name, query, expectedIds) => {
+  expect(search(query).matches.map(match => match.section.id)).toEqual(expectedIds);
+});
+
+test('returns only the places that the query names', () => {
+  expect(search('tyler').matches[0].places.map(place => place.id)).toEqual(['tyler']);
+});
+
+test('any word of a body finds its section and is highlighted', () => {
+  const anyWord = fc.stringMatching(/^[A-Za-zéÉ0-9]{1,10}$/);
+  fc.assert(
+    fc.property(fc.array(anyWord), anyWord, (otherWords, word) => {
+      const body = [...otherWords, word].join(', ');
+
+      const result = createLawSearch([buildLawSection({ body })], () => undefined)(word);
+
+      expect(result.matches).toHaveLength(1);
+      expect(splitHighlights(body, result.prefixes).at(-1)).toEqual({ text: word, isMatch: true });
+    }),
+    { examples: [[[], 'St']] },
+  );
+});
