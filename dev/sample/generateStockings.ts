@@ -5,9 +5,8 @@ import { addDays, getYear, type CalendarDate } from '../../domain/dates/calendar
 import { getDistanceKm } from '../../domain/geo/distance';
 
 const FULL_YEAR_COUNT = 2;
-/** The preview's default position, with its default radius. */
+/** The preview's default position. */
 const AUGUSTA = { lat: 44.3106, lng: -69.7795 };
-const AUGUSTA_RADIUS_KM = 25;
 
 const seasons = [
   { firstDay: '04-12', dayCount: 52, minSizeInches: 7 },
@@ -31,10 +30,15 @@ const waters = parse<WaterRow>(readFileSync(new URL('waters.csv', import.meta.ur
   columns: true,
 });
 
-const watersNearAugusta = waters.filter(
-  ({ Latitude, Longitude }) =>
-    getDistanceKm(AUGUSTA, { lat: Number(Latitude), lng: Number(Longitude) }) <= AUGUSTA_RADIUS_KM,
-);
+function findWatersNearAugusta(radiusKm: number): WaterRow[] {
+  return waters.filter(
+    ({ Latitude, Longitude }) =>
+      getDistanceKm(AUGUSTA, { lat: Number(Latitude), lng: Number(Longitude) }) <= radiusKm,
+  );
+}
+
+/** Year-round stockings take their water from each of these in turn. */
+const waterPools = [findWatersNearAugusta(5), waters, findWatersNearAugusta(25), waters];
 
 /** An integer from 0 to `limit - 1` that depends on `seed` alone. */
 function pickInteger(seed: string, limit: number): number {
@@ -72,11 +76,11 @@ function* generateSeasonalRows(water: WaterRow, year: number) {
   }
 }
 
-/** In every four days, one stocking near Augusta and one anywhere, so that some are always fresh. */
+/** One every second day, so that Home and the map show fresh stockings in any season. */
 function* generateYearRoundRows(year: number) {
-  for (let dayIndex = 0; dayIndex < 365; dayIndex += 2) {
-    const date = addDays(`${year}-01-01`, dayIndex);
-    const water = pickItem(date, dayIndex % 4 === 0 ? watersNearAugusta : waters);
+  for (let index = 0; index * 2 < 365; index += 1) {
+    const date = addDays(`${year}-01-01`, index * 2);
+    const water = pickItem(date, waterPools[index % waterPools.length] ?? waters);
     yield buildRow(water, pickItem(`species ${date}`, water.Species.split('|')), date, 10);
   }
 }

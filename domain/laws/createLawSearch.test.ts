@@ -9,14 +9,15 @@ const places = [
   buildPlace({ id: 'froid', name: 'St. Froid Lake', town: 'Winterville' }),
   buildPlace({ id: 'long-lake', name: 'Long Lake', town: 'Bridgton' }),
   buildPlace({ id: 'tyler', name: 'Tyler Pond', town: 'Manchester' }),
+  buildPlace({ name: 'Togus Pond' }),
 ];
 const sections = [
   buildLawSection({ id: 'bait', title: 'Live bait', body: 'The limit is lower for fly anglers.' }),
-  buildLawSection({ id: 'bag', title: 'Bag limit', body: 'Two salmon a day.' }),
+  buildLawSection({ id: 'bag', title: 'Bag limit', body: 'Two salmon or togue a day.' }),
   buildLawSection({ id: 'fly', title: 'Fly only', placeIds: ['long-lake', 'tyler', 'removed'] }),
   buildLawSection({ id: 'motors', title: 'No motors', placeIds: ['froid'] }),
 ];
-const search = createLawSearch(sections, id => places.find(place => place.id === id));
+const search = createLawSearch(sections, places);
 
 test.each([
   ['ranks a title above a body', 'limit', ['bag', 'bait']],
@@ -26,6 +27,7 @@ test.each([
   ['finds the singular of a plural', 'limits', ['bag', 'bait']],
   ['needs every word, in any order', 'anglers live', ['bait']],
   ['forgives a typo', 'slamon', ['bag']],
+  ['does not read the name of a water as a typo or a plural', 'togus', []],
   ['finds a section by the name of its water', 'tyler pond', ['fly']],
   ['finds a section by the town of its water', 'winterville', ['motors']],
   ['reads "Saint" as "St."', 'saint froid', ['motors']],
@@ -45,7 +47,7 @@ test('any word of a body finds its section and is highlighted', () => {
     fc.property(fc.array(anyWord), anyWord, (otherWords, word) => {
       const body = [...otherWords, word].join(', ');
 
-      const result = createLawSearch([buildLawSection({ body })], () => undefined)(word);
+      const result = createLawSearch([buildLawSection({ body })], [])(word);
 
       expect(result.matches).toHaveLength(1);
       expect(splitHighlights(body, result.prefixes).at(-1)).toEqual({ text: word, isMatch: true });

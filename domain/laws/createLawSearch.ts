@@ -37,14 +37,14 @@ function hasTerms(searchText: string, terms: Term[]): boolean {
   return terms.every(term => hasTerm(searchText, term));
 }
 
-function createEntry(section: LawSection, getPlace: (id: string) => Place | undefined) {
+function createEntry(section: LawSection, placesById: Map<string, Place>) {
   const titleText = toSearchText(section.title);
   return {
     section,
     titleText,
     fullText: titleText + toSearchText(section.body),
     places: section.placeIds
-      .flatMap(id => getPlace(id) ?? [])
+      .flatMap(id => placesById.get(id) ?? [])
       .map(place => ({ place, text: toSearchText(`${place.name} ${place.town ?? ''}`) })),
   };
 }
@@ -67,19 +67,24 @@ function matchEntry(entry: ReturnType<typeof createEntry>, terms: Term[], phrase
 
 /**
  * Indexes `sections` for search by word prefixes in any order, ignoring case, accents, punctuation
- * and plurals. A word that occurs nowhere may have one typo.
+ * and plurals. A word that is in no section and in no name of `places` may have one typo.
  */
 export function createLawSearch(
   sections: readonly LawSection[],
-  getPlace: (id: string) => Place | undefined,
+  places: readonly Place[],
 ): (query: string) => LawSearchResult {
-  const entries = sections.map(section => createEntry(section, getPlace));
+  const placesById = new Map(places.map(place => [place.id, place]));
+  const entries = sections.map(section => createEntry(section, placesById));
   const texts = entries.flatMap(entry => [entry.fullText, ...entry.places.map(({ text }) => text)]);
+  // Without the other places' names, "Togus" would pass for a misspelling of "togue".
+  texts.push(toSearchText(places.map(place => place.name).join(' ')));
   const vocabulary = [...new Set(texts.join('').split(' '))];
-  const vocabularyText = vocabulary.join(' ');
+  const vocabularyText = ` ${vocabulary.join(' ')}`;
 
   function createTerm(word: string): Term {
-    const term = [word.replace(PLURAL_WORD, '$1'), expandAbbreviation(word)];
+    const singular = word.replace(PLURAL_WORD, '$1');
+    const stem = vocabulary.includes(singular) ? singular : word;
+    const term = [...new Set([stem, expandAbbreviation(word)])];
     if (word.length < MIN_TYPO_WORD_LENGTH || hasTerm(vocabularyText, term)) return term;
     return vocabulary.filter(candidate => isPrefixWithTypo(word, candidate));
   }

@@ -29,7 +29,7 @@ test("a search by a water's name finds its special law", async ({ app, page }) =
 });
 
 test('a match under another activity is one tap away', async ({ app, page }) => {
-  await page.getByRole('radio', { name: 'Hunting' }).click();
+  await page.getByRole('radio', { name: 'Hunt' }).click();
   await searchLaws(page, 'salmon');
 
   await app.pressButton('Search all activities');
@@ -38,7 +38,7 @@ test('a match under another activity is one tap away', async ({ app, page }) => 
 });
 
 test("a hub's link replaces the activity and the query", async ({ app, page }) => {
-  await page.getByRole('radio', { name: 'Boating' }).click();
+  await page.getByRole('radio', { name: 'Boat' }).click();
   await searchLaws(page, 'salmon');
   await app.openTab('Home');
 

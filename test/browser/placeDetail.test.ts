@@ -2,13 +2,18 @@ import { insertLawSection } from '../factories/laws';
 import { AUGUSTA, insertPlace, offsetNorth } from '../factories/places';
 import { withdrawPlace } from '../factories/publications';
 import { expect, test } from '../support/browserTest';
-import { openPlaceByName, reconnectDevice } from '../support/placeSteps';
+import { openPlaceByName, synchronizeUntilVisible } from '../support/placeSteps';
 
 const RULE_TEXT = 'Only unbaited flies may be used.';
 const pond = { id: 'mill-pond', name: 'Mill Pond', ...offsetNorth(AUGUSTA, 8) };
+const launch = { type: 'water_access', name: 'Town Landing', ...offsetNorth(pond, 1) };
 const specialLaw = { title: 'Fly fishing only', body: RULE_TEXT, placeIds: [pond.id] };
 
-test('acceptance 3: a special-law pin opens its rule text and a link to its law section', async ({ app, page, backend }) => {
+test('acceptance 3: a special-law pin opens its rule text and a link to its law section', async ({
+  app,
+  page,
+  backend,
+}) => {
   await insertPlace(backend.context, { ...pond, type: 'special_law_water' });
   await insertLawSection(backend.context, specialLaw);
   await app.open();
@@ -50,7 +55,11 @@ test('a water without a special law links to the general law', async ({ app, pag
   await expect(app.getText('Bag limits')).toBeVisible();
 });
 
-test('"no special law" is qualified when the laws cannot be updated', async ({ app, page, backend }) => {
+test('"no special law" is qualified when the laws cannot be updated', async ({
+  app,
+  page,
+  backend,
+}) => {
   await insertPlace(backend.context, pond);
   await app.open();
   await app.getText(pond.name).waitFor();
@@ -62,7 +71,10 @@ test('"no special law" is qualified when the laws cannot be updated', async ({ a
 });
 
 test("choosing a year in the chart lists that year's stockings", async ({ app, page, backend }) => {
-  const stockings = [{ date: '2026-10-01' }, { date: '2025-05-04', species: 'Splake', count: 1200 }];
+  const stockings = [
+    { date: '2026-10-01' },
+    { date: '2025-05-04', species: 'Splake', count: 1200 },
+  ];
   await insertPlace(backend.context, { ...pond, stockings });
   await app.open({ time: '2027-01-08T17:00:00Z' });
   await openPlaceByName(page, app, pond.name);
@@ -83,7 +95,6 @@ test('the distance shows in kilometers and miles', async ({ app, page, backend }
 });
 
 test('Directions lead to the water or to a launch', async ({ app, page, backend }) => {
-  const launch = { type: 'water_access', name: 'Town Landing', ...offsetNorth(pond, 1) };
   await insertPlace(backend.context, pond);
   await insertPlace(backend.context, launch);
   await app.open();
@@ -94,6 +105,18 @@ test('Directions lead to the water or to a launch', async ({ app, page, backend 
 
   const expectedUrls = [pond, launch].map(({ lat, lng }) => `geo:${lat},${lng}`);
   expect((await app.getDeviceLog()).openedUrls).toEqual(expectedUrls);
+});
+
+test("a launch warns of its water's special law", async ({ app, page, backend }) => {
+  await insertPlace(backend.context, pond);
+  await insertPlace(backend.context, launch);
+  await insertLawSection(backend.context, specialLaw);
+  await app.open();
+  await openPlaceByName(page, app, launch.name);
+
+  await app.pressButton('Read its special law');
+
+  await expect(app.getText(RULE_TEXT)).toBeVisible();
 });
 
 test('a shared water carries its special law and its position', async ({ app, page, backend }) => {
@@ -114,7 +137,7 @@ test("a shop's phone number dials", async ({ app, page, backend }) => {
   await app.open();
   await openPlaceByName(page, app, shop.name);
 
-  await app.pressButton('Call (207) 555-0101');
+  await app.pressButton('Phone (207) 555-0101');
 
   expect((await app.getDeviceLog()).openedUrls).toEqual(['tel:2075550101']);
 });
@@ -125,9 +148,9 @@ test('an open place that the agency removes says so', async ({ app, page, backen
   await openPlaceByName(page, app, pond.name);
 
   await withdrawPlace(backend.context, pond.id);
-  await reconnectDevice(app);
+  await synchronizeUntilVisible(app, 'This place is no longer listed');
 
-  await expect(app.getText('This place is no longer listed')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Find another place' })).toBeVisible();
 });
 
 test.describe('with the phone in Tokyo', () => {

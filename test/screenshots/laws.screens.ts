@@ -1,7 +1,7 @@
 import { insertLawSection } from '../factories/laws';
 import { withdrawLawSection } from '../factories/publications';
 import { test } from '../support/browserTest';
-import { reconnectDevice, searchLaws } from '../support/placeSteps';
+import { synchronizeUntilVisible, searchLaws } from '../support/placeSteps';
 import { captureScreen } from './captureScreen';
 
 test.use({ hasSample: true });
@@ -24,7 +24,7 @@ test('browsing and searching', async ({ app, page }) => {
   await captureScreen(page, 'laws-map');
   await app.pressButton('Back');
   await app.pressButton('Back');
-  await page.getByRole('radio', { name: 'Hunting' }).click();
+  await page.getByRole('radio', { name: 'Hunt' }).click();
   await captureScreen(page, 'laws-other-activity');
   await searchLaws(page, 'togus pond');
   await captureScreen(page, 'laws-no-match');
@@ -38,7 +38,7 @@ test('a past season and a withdrawn section', async ({ app, page, backend }) => 
   await captureScreen(page, 'laws-past-season');
   await app.pressButton(/^Test section/);
   await withdrawLawSection(backend.context, section.id);
-  await reconnectDevice(app);
+  await synchronizeUntilVisible(app, 'This section is no longer listed');
   await captureScreen(page, 'laws-section-withdrawn');
 });
 

@@ -1,8 +1,8 @@
 import { getToday } from '../../backend/context';
-import { publishStocking, withdrawPlace } from '../factories/publications';
 import { insertPlace } from '../factories/places';
+import { publishStocking, withdrawPlace } from '../factories/publications';
 import { test } from '../support/browserTest';
-import { openPlaceByName, reconnectDevice } from '../support/placeSteps';
+import { openPlaceByName, synchronizeUntilVisible } from '../support/placeSteps';
 import { captureScreen } from './captureScreen';
 
 test.use({ hasSample: true });
@@ -53,14 +53,12 @@ test('a long history, no origin, and removal', async ({ app, page, backend }) =>
   const name = 'Upper Sample Deadwater Flowage';
   const place = await insertPlace(backend.context, { type: 'special_law_water', name, stockings });
   await app.open({ location: 'denied', time: '2026-06-01T03:00:00Z' });
-  await app.openTab('Map');
   await openPlaceByName(page, app, name);
   await captureScreen(page, 'place-no-origin');
   await captureSection(page, 'Stocking', 'place-long-history');
   await captureSection(page, 'Details', 'place-night');
   await withdrawPlace(backend.context, place.id);
-  await reconnectDevice(app);
-  await app.getText('This place is no longer listed').waitFor();
+  await synchronizeUntilVisible(app, 'This place is no longer listed');
   await captureScreen(page, 'place-removed');
 });
 

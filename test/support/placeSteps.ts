@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './createAppDriver';
 
 /** Opens Place detail for the best match of the map's search. */
@@ -14,8 +14,11 @@ export function searchLaws(page: Page, query: string) {
   return page.getByRole('searchbox', { name: 'Search laws or a water' }).fill(query);
 }
 
-/** Reconnecting starts a sync. */
-export async function reconnectDevice(app: AppDriver) {
-  await app.goOffline();
-  await app.goOnline();
+/** Reconnecting starts a sync. It repeats because a sync may join a download that predates it. */
+export async function synchronizeUntilVisible(app: AppDriver, text: string) {
+  await expect(async () => {
+    await app.goOffline();
+    await app.goOnline();
+    await expect(app.getText(text)).toBeVisible({ timeout: 2000 });
+  }).toPass();
 }

@@ -48,7 +48,10 @@ test('serves a newly published section to a holder of the old ETag', async ({ ba
 test('compresses the reply on request', async ({ backend }) => {
   const section = await insertLawSection(backend.context);
 
-  const response = await backend.server.inject({ url: '/laws', headers: { 'accept-encoding': 'gzip' } });
+  const response = await backend.server.inject({
+    url: '/laws',
+    headers: { 'accept-encoding': 'gzip' },
+  });
 
   expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual([section]);
 });

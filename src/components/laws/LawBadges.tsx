@@ -1,12 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { getYear } from '../../../domain/dates/calendarDate';
-import { isSpecialLaw, type LawSection } from '../../../domain/laws/lawSection';
+import { isSpecialLaw, type LawActivity, type LawSection } from '../../../domain/laws/lawSection';
 import { useToday } from '../../hooks/useToday';
 import { AttributeTag } from '../common/AttributeTag';
 import { Badge } from '../common/Badge';
+import type { IconName } from '../common/Icon';
 import { Row } from '../common/Row';
 import { placeAppearance } from '../mapCanvas/placeAppearance';
-import { lawActivityIcons } from './lawActivityIcons';
+
+const lawActivityIcons: Record<LawActivity, IconName> = {
+  fish: 'fish',
+  hunt: 'bow-arrow',
+  trap: 'paw',
+  boat: 'sail-boat',
+  ride: 'snowmobile',
+};
 
 /** A section's scope, activity and season. A season other than this year's stands out. */
 export function LawBadges({ section }: { section: LawSection }) {

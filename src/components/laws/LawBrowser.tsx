@@ -9,7 +9,6 @@ import type { IconName } from '../common/Icon';
 import { ListScreen } from '../common/ListScreen';
 import { SearchBox } from '../common/SearchBox';
 import { Section } from '../common/Section';
-import { lawActivityIcons } from './lawActivityIcons';
 import { LawCard } from './LawCard';
 import { useLawListItems, type LawFilters } from './useLawListItems';
 
@@ -29,8 +28,7 @@ export function LawBrowser({ initialFilters, tabIcon }: LawBrowserProps) {
 
   const activityOptions = lawActivities.map(value => ({
     value,
-    label: t(`laws.activities.${value}`),
-    icon: lawActivityIcons[value],
+    label: t(`laws.activityChips.${value}`),
   }));
 
   function getEmptyState(): EmptyStateProps {

@@ -28,16 +28,15 @@ export function useLawListItems(
   { activity, query = '' }: LawFilters,
 ): LawList {
   const { t } = useTranslation();
-  const placeIndex = usePlaces().data;
+  const places = usePlaces().data?.places;
   const year = getYear(useToday());
   const hasQuery = splitWords(query).length > 0;
 
   // Indexing reads every word of every section, so it waits for the first keystroke.
   const getSearch = useMemo(() => {
     let search: ReturnType<typeof createLawSearch> | undefined;
-    const getPlace = (id: string) => placeIndex?.getPlace(id);
-    return () => (search ??= createLawSearch(sortBySeason(sections ?? [], year), getPlace));
-  }, [sections, placeIndex, year]);
+    return () => (search ??= createLawSearch(sortBySeason(sections ?? [], year), places ?? []));
+  }, [sections, places, year]);
 
   return useMemo(() => {
     const isInActivity = (section: LawSection) => !activity || section.activity === activity;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getDestination } from '../../../domain/placeDetail/getDestination';
 import { splitAmenities } from '../../../domain/placeDetail/splitAmenities';
+import type { Place } from '../../../domain/places/place';
 import type { PlaceMatch } from '../../../domain/places/placeQuery';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { describeOffset, joinFacts } from '../../i18n/describePlace';
@@ -13,8 +14,14 @@ import { Row } from '../common/Row';
 import { useOpenPlace } from '../map/useOpenPlace';
 import { placeAppearance } from '../mapCanvas/placeAppearance';
 
+interface NearbyRowProps {
+  match: PlaceMatch;
+  /** The special-law water that a launch leads to. */
+  restrictedWater: Place | undefined;
+}
+
 /** A launch or a shop: the row opens it, and the button beside the row gives directions. */
-export function NearbyRow({ match }: { match: PlaceMatch }) {
+export function NearbyRow({ match, restrictedWater }: NearbyRowProps) {
   const { t } = useTranslation();
   const { openDirections } = useExternalActions();
   const openPlace = useOpenPlace();
@@ -34,6 +41,7 @@ export function NearbyRow({ match }: { match: PlaceMatch }) {
             describeOffset(match),
             hasSpecialLaw && t('laws.specialLaw'),
             joinFacts(launchKinds) || place.hours,
+            restrictedWater && t('placeDetail.laws.onWater', { name: restrictedWater.name }),
           ])}
           trailing={false}
           onPress={() => openPlace(place.id)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Position } from '../../../domain/geo/position';
+import { findRestrictedWater } from '../../../domain/placeDetail/findRestrictedWater';
 import { isRiverReach } from '../../../domain/placeDetail/getDestination';
 import { nearbyGroups, type NearbyGroupName } from '../../../domain/placeDetail/placeProfiles';
 import type { PlaceIndex } from '../../../domain/places/createPlaceIndex';
@@ -21,20 +22,25 @@ interface NearbySectionProps {
 
 export function NearbySection({ group, index, place, origin }: NearbySectionProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const { layers, count } = nearbyGroups[group];
-  const matches = index.findNearest({ origin, today: useToday(), layers }, count);
+  const matches = index.findNearest({ origin, today, layers }, count);
   if (matches.length === 0) return null;
 
   const originKey = isRiverReach(place) ? 'measuredFromReach' : 'measuredFromPlace';
   return (
     <Section title={t(`placeDetail.nearby.${group}`)}>
       {group === 'waters' ? (
-        // No Directions button here: the way to a water leads past its special law.
+        // A water gets no Directions button here, so that its page and special law come first.
         matches.map(match => <PlaceRow key={match.place.id} match={match} />)
       ) : (
         <RowGroup>
           {matches.map(match => (
-            <NearbyRow key={match.place.id} match={match} />
+            <NearbyRow
+              key={match.place.id}
+              match={match}
+              restrictedWater={findRestrictedWater(match.place, index, today)}
+            />
           ))}
         </RowGroup>
       )}

@@ -19,7 +19,7 @@ function PhoneRow({ phone }: { phone: string }) {
   const { dialPhone } = useExternalActions();
   return (
     <Touchable
-      aria-label={t('placeDetail.details.callNumber', { phone })}
+      accessibilityHint={t('placeDetail.details.callHint')}
       onPress={() => dialPhone(phone)}
     >
       <Row isSpread wraps style={styles.phoneRow}>

@@ -29,24 +29,16 @@ export function PlaceHero({ match, origin }: { match: PlaceMatch; origin: Origin
   const { place } = match;
   const { icon, color } = placeAppearance[place.type];
   const locality = describeLocality(place);
+  const knownAmenities = splitAmenities(place.amenities).known;
   return (
     <View>
       <HeroBackdrop type={place.type} />
       <Column gap={4} style={styles.content}>
-        <Row gap={6} wraps style={styles.badges}>
-          <Row gap={4} style={[styles.typeBadge, { backgroundColor: color }]}>
-            <Icon name={icon} size={14} color="white" />
-            <Text variant="badge" color="white" style={styles.shrinking}>
-              {describePlaceType(place.type)}
-            </Text>
-          </Row>
-          {splitAmenities(place.amenities).known.map(key => (
-            <Badge
-              key={key}
-              icon={amenityIcons[key]}
-              label={t(`placeDetail.knownAmenities.${key}`)}
-            />
-          ))}
+        <Row gap={4} style={[styles.typeBadge, { backgroundColor: color }]}>
+          <Icon name={icon} size={14} color="white" />
+          <Text variant="badge" color="white" style={styles.shrinking}>
+            {describePlaceType(place.type)}
+          </Text>
         </Row>
         <Text variant="title" role="heading">
           {place.name}
@@ -69,6 +61,18 @@ export function PlaceHero({ match, origin }: { match: PlaceMatch; origin: Origin
             style={styles.originLink}
           />
         )}
+        {knownAmenities.length > 0 && (
+          <Row gap={6} wraps style={styles.amenities}>
+            {knownAmenities.map(key => (
+              <Badge
+                key={key}
+                tone="positive"
+                icon={amenityIcons[key]}
+                label={t(`placeDetail.knownAmenities.${key}`)}
+              />
+            ))}
+          </Row>
+        )}
       </Column>
     </View>
   );
@@ -82,8 +86,10 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
     paddingBottom: BACKDROP_EDGE_HEIGHT - 4,
   },
-  badges: { marginBottom: 4 },
+  amenities: { marginTop: 6 },
   typeBadge: {
+    alignSelf: 'flex-start',
+    marginBottom: 4,
     maxWidth: '100%',
     paddingHorizontal: 8,
     paddingVertical: 4,

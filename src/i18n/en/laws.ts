@@ -9,6 +9,7 @@ export const laws = {
     boat: 'Boating',
     ride: 'Riding',
   },
+  activityChips: { fish: 'Fish', hunt: 'Hunt', trap: 'Trap', boat: 'Boat', ride: 'Ride' },
   generalLaw: {
     fish: 'General fishing law',
     hunt: 'General hunting law',

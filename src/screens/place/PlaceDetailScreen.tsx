@@ -10,6 +10,7 @@ import { PlaceActions } from '../../components/place/PlaceActions';
 import { PlaceFacts } from '../../components/place/PlaceFacts';
 import { PlaceHero } from '../../components/place/PlaceHero';
 import { PlaceLaws } from '../../components/place/PlaceLaws';
+import { RestrictedWaterNotice } from '../../components/place/RestrictedWaterNotice';
 import { StockingSection } from '../../components/place/stocking/StockingSection';
 import { usePlaceDetail } from '../../components/place/usePlaceDetail';
 import { useMarkStockingSeen } from '../../components/savedWaters/useMarkStockingSeen';
@@ -27,6 +28,7 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
   const { place } = match;
   const index = state.data;
   const { category, nearby } = placeProfiles[place.type];
+  const isBusiness = category === 'business';
   const destination = getDestination(place, origin);
   return (
     <Screen
@@ -35,10 +37,12 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
       onRefresh={state.refresh}
     >
       <PlaceActions match={match} destination={destination} specialLaws={specialLaws} />
+      <RestrictedWaterNotice place={place} index={index} />
+      {isBusiness && <PlaceFacts place={place} />}
       <PlaceLaws place={place} specialLaws={specialLaws} isStale={state.error !== null} />
       <StockingSection place={place} />
-      <PlaceFacts place={place} />
-      {category !== 'business' && <DaylightSection position={destination} />}
+      {!isBusiness && <PlaceFacts place={place} />}
+      {!isBusiness && <DaylightSection position={destination} />}
       {nearby.map(group => (
         <NearbySection key={group} group={group} index={index} place={place} origin={destination} />
       ))}

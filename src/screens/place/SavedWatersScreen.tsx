@@ -4,6 +4,7 @@ import type { PlaceMatch } from '../../../domain/places/placeQuery';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListScreen } from '../../components/common/ListScreen';
+import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { PlaceRow } from '../../components/map/PlaceRow';
 import { usePlaceMatches } from '../../components/place/usePlaceMatches';
@@ -39,11 +40,26 @@ export function SavedWatersScreen() {
       onPress={() => setIsEditing(!isEditing)}
     />
   );
+  const emptyState = (
+    <EmptyState
+      icon="bookmark-outline"
+      title={t('placeDetail.saved.emptyTitle')}
+      message={t('placeDetail.saved.emptyMessage')}
+      action={{
+        label: t('placeDetail.saved.emptyAction'),
+        icon: 'map-outline',
+        onPress: openMap,
+      }}
+    />
+  );
+  // An empty list depends on no download, so it shows no cache state.
+  if (waters.length === 0)
+    return <Screen title={t('placeDetail.saved.title')}>{emptyState}</Screen>;
 
   return (
     <ListScreen
       title={t('placeDetail.saved.title')}
-      headerAction={items.length > 0 ? editButton : undefined}
+      headerAction={editButton}
       state={places}
       items={items}
       getKey={item => item.placeId}
@@ -58,21 +74,10 @@ export function SavedWatersScreen() {
           />
         )
       }
-      emptyState={
-        <EmptyState
-          icon="bookmark-outline"
-          title={t('placeDetail.saved.emptyTitle')}
-          message={t('placeDetail.saved.emptyMessage')}
-          action={{
-            label: t('placeDetail.saved.emptyAction'),
-            icon: 'map-outline',
-            onPress: openMap,
-          }}
-        />
-      }
+      emptyState={emptyState}
     >
       <NewStockingsNotice />
-      {items.length > 0 && <Text variant="supporting">{t('placeDetail.saved.introduction')}</Text>}
+      <Text variant="supporting">{t('placeDetail.saved.introduction')}</Text>
     </ListScreen>
   );
 }

@@ -20,6 +20,7 @@ interface StockingChartProps {
 export function StockingChart({ history, selectedYear, onSelectYear }: StockingChartProps) {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
+  const scrollToNewestYear = () => scrollRef.current?.scrollToEnd({ animated: false });
   const title = t('placeDetail.stocking.chartTitle');
   return (
     <Card>
@@ -34,7 +35,8 @@ export function StockingChart({ history, selectedYear, onSelectYear }: StockingC
         horizontal
         alwaysBounceHorizontal={false}
         contentContainerStyle={styles.filling}
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        onLayout={scrollToNewestYear}
+        onContentSizeChange={scrollToNewestYear}
       >
         <View role="radiogroup" aria-label={title} style={[styles.columns, styles.filling]}>
           {history.years.map(stockingYear => (
