@@ -67,7 +67,10 @@ function getTypoPatterns(term: string, vocabulary: string[]): TermPatterns {
   return patterns;
 }
 
-/** Best first: the whole name, the start of a name, words of the names, words of the context. */
+/**
+ * Best first: a whole name, the start of a name, all of a name's words (misspelled or reordered),
+ * some of its words, and words of the context.
+ */
 function groupByRelevance<Item>(matches: Entry<Item>[], words: string[], terms: TermPatterns[]) {
   const typedPhrase = words.join(' ');
   const phrase = normalizeText(typedPhrase);
@@ -77,10 +80,11 @@ function groupByRelevance<Item>(matches: Entry<Item>[], words: string[], terms: 
   function getRank({ names, nameText }: Entry<Item>): number {
     if (names.includes(phrase)) return 0;
     if (names.some(startsWithPhrase)) return 1;
-    return terms.every(patterns => includesAny(nameText, patterns)) ? 2 : 3;
+    if (!terms.every(patterns => includesAny(nameText, patterns))) return 4;
+    return names.some(name => name.split(' ').length === terms.length) ? 2 : 3;
   }
 
-  const groups: Entry<Item>[][] = [[], [], [], []];
+  const groups: Entry<Item>[][] = [[], [], [], [], []];
   for (const entry of matches) groups[getRank(entry)]?.push(entry);
   return groups;
 }

@@ -7,6 +7,8 @@ const fullWordsByAbbreviation = new Map([
   ['mt', 'mount'],
   ['mtn', 'mountain'],
   ['ft', 'fort'],
+  ['lk', 'lake'],
+  ['pd', 'pond'],
   ['twp', 'township'],
   ['plt', 'plantation'],
 ]);

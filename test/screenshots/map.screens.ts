@@ -20,7 +20,7 @@ test('map, filters, list and search', async ({ app, page }) => {
   await captureScreen(page, 'map-radius');
   await app.pressButton('Close');
 
-  await app.pressButton(/^Species/);
+  await app.pressButton(/^Stocking filters/);
   await page.getByRole('checkbox', { name: 'Brook trout' }).click();
   await captureScreen(page, 'map-stocking-filters');
   await app.pressButton('Close');

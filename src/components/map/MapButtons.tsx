@@ -1,26 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { floatingShadow, radii, sizes, spacing } from '../../theme';
-import { Button } from '../common/Button';
+import { colors, floatingShadow, radii, sizes, spacing } from '../../theme';
 import { Column } from '../common/Column';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import type { SearchArea } from './useSearchArea';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import type { MapResults } from './useMapResults';
 
 /** The controls over the open part of the map, between the chips and the tray. */
-export function MapButtons({ area }: { area: SearchArea }) {
+export function MapButtons({ results: { area, origin } }: { results: MapResults }) {
   const { t } = useTranslation();
   const { pannedCenter } = area;
   return (
     <View style={styles.container}>
       <View style={styles.centerColumn}>
         {pannedCenter && (
-          <Button
-            label={t('map.controls.searchArea')}
-            icon="magnify"
-            size="small"
-            onPress={() => area.searchAround(pannedCenter)}
-            style={styles.searchButton}
-          />
+          <Touchable onPress={() => area.searchAround(pannedCenter)} style={styles.searchButton}>
+            <Icon name="magnify" size={18} color="white" />
+            <Text variant="label" color="white" maxFontSizeMultiplier={1.2}>
+              {t('map.controls.searchArea')}
+            </Text>
+          </Touchable>
         )}
       </View>
       <Column gap={6}>
@@ -37,7 +38,7 @@ export function MapButtons({ area }: { area: SearchArea }) {
           onPress={() => area.changeZoom('zoomOut')}
         />
         <IconButton
-          icon="crosshairs-gps"
+          icon={origin ? 'crosshairs-gps' : 'fit-to-screen-outline'}
           color="water"
           label={t('map.controls.recenter')}
           isFloating
@@ -65,5 +66,14 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.touchTarget,
     pointerEvents: 'box-none',
   },
-  searchButton: { borderRadius: radii.pill, ...floatingShadow },
+  searchButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    backgroundColor: colors.action,
+    borderRadius: radii.pill,
+    ...floatingShadow,
+  },
 });

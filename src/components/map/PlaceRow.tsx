@@ -1,44 +1,60 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { PlaceMatch } from '../../../domain/places/placeQuery';
+import type { Freshness, PlaceMatch } from '../../../domain/places/placeQuery';
 import { useToday } from '../../hooks/useToday';
+import { Badge, type BadgeProps } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { describeMatchFacts, describeMatchForScreenReader } from './describeMatch';
-import { PlaceBadges } from './PlaceBadges';
+import { describeMatch, joinAccessibleName } from './describeMatch';
 import { PlaceDisc } from './PlaceDisc';
 import { PlaceOffset } from './PlaceOffset';
+import { SpecialLawTag } from './SpecialLawTag';
 import { useOpenPlace } from './useOpenPlace';
 
+const freshnessBadges: Record<Freshness, Omit<BadgeProps, 'label'>> = {
+  week: { icon: 'star-four-points', tone: 'caution' },
+  month: { icon: 'clock-outline', tone: 'caution' },
+  older: { icon: 'history' },
+};
+
 /** A card that lets places be compared without opening them. A tap opens Place detail. */
-export function PlaceRow({ match }: { match: PlaceMatch }) {
-  const today = useToday();
+export const PlaceRow = memo(function PlaceRow({ match }: { match: PlaceMatch }) {
   const openPlace = useOpenPlace();
-  const { place } = match;
+  const { id, name, town } = match.place;
+  const { offset, facts, age, specialLaw, spokenDirection } = describeMatch(match, useToday());
+  const texts = [name, town, specialLaw, offset, facts, age, spokenDirection];
   return (
-    <Card
-      accessibilityLabel={describeMatchForScreenReader(match, today)}
-      onPress={() => openPlace(place.id)}
-    >
-      <Row gap={12} align="flex-start">
+    <Card accessibilityLabel={joinAccessibleName(texts)} onPress={() => openPlace(id)}>
+      <Row gap={10} align="flex-start">
         <PlaceDisc type={match.layer} />
         <Column gap={0} fills>
-          <Text variant="cardTitle">{place.name}</Text>
-          {place.town ? <Text variant="caption">{place.town}</Text> : null}
+          <Text variant="cardTitle">{name}</Text>
+          <Row gap={2} wraps style={styles.townLine}>
+            {town ? (
+              <Text variant="caption" style={styles.shrinking}>
+                {town}
+              </Text>
+            ) : null}
+            {match.hasSpecialLaw && <SpecialLawTag maxFontSizeMultiplier={1.5} />}
+          </Row>
         </Column>
         <PlaceOffset match={match} />
       </Row>
       <Row gap={6} wraps isSpread>
-        <Text variant="supporting" color="text" style={styles.facts}>
-          {describeMatchFacts(match)}
+        <Text variant="supporting" color="text" style={styles.shrinking}>
+          {facts}
         </Text>
-        <PlaceBadges match={match} today={today} />
+        {match.freshness && age ? (
+          <Badge {...freshnessBadges[match.freshness]} label={age} />
+        ) : null}
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  facts: { flexShrink: 1 },
+  townLine: { columnGap: 8 },
+  shrinking: { flexShrink: 1 },
 });

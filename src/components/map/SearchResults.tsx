@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import type { Town } from '../../../domain/geo/position';
 import type { PlaceMatch } from '../../../domain/places/placeQuery';
 import { useToday } from '../../hooks/useToday';
@@ -74,7 +74,12 @@ export function SearchResults({ query, results, onSelectTown }: SearchResultsPro
   );
 
   return (
-    <ScrollView {...scrollProps} role="region" aria-label={t('map.search.results')}>
+    <ScrollView
+      {...scrollProps}
+      role="region"
+      aria-label={t('map.search.results')}
+      contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
+    >
       <Column gap={spacing.betweenCards}>
         {!index && <Notice message={t('map.search.townsOnly')} />}
         {towns.length > 0 && <TownList towns={towns} onSelect={onSelectTown} />}
@@ -96,3 +101,7 @@ export function SearchResults({ query, results, onSelectTown }: SearchResultsPro
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.mapInset },
+});

@@ -14,7 +14,7 @@ export function TownList({ towns, onSelect }: TownListProps) {
     <RowGroup>
       {towns.map(town => (
         <ListRow
-          key={`${town.name}, ${town.county}`}
+          key={`${town.name} ${town.lat}`}
           icon="home-city-outline"
           label={town.name}
           description={t('map.county', { county: town.county })}

@@ -34,7 +34,8 @@ export function buildNoMatchPrompt(
   controls: MapControls,
 ): EmptyStateProps {
   const { layers, species, stockedWithinDays, amenity } = controls.choices;
-  const hasFilters = species.length > 0 || stockedWithinDays !== null || amenity !== null;
+  const hasStockingFilter = species.length > 0 || stockedWithinDays !== null;
+  const hasFilters = amenity !== null || (hasStockingFilter && layers.includes('stocked_water'));
   const clearAction = {
     label: i18n.t('map.filters.clear'),
     onPress: () => controls.updateChoices(clearedFilters),

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../../../domain/dates/calendarDate';
 import type { PlaceMatch } from '../../../domain/places/placeQuery';
 import { i18n } from '../../i18n';
 import {
+  describeDirection,
   describeOffset,
   describePlaceType,
   describeStockingDay,
@@ -11,24 +12,28 @@ import {
 
 const MAX_AMENITY_COUNT = 2;
 
-/** The line by which places are compared: the stocking, or the type and the first amenities. */
-export function describeMatchFacts({ place, stocking }: PlaceMatch): string {
+function describeFacts({ place, stocking }: PlaceMatch): string {
   if (stocking) return describeStockingDay(place, stocking);
   if (place.type === 'stocked_water') return i18n.t('map.stocking.none');
   return joinFacts([describePlaceType(place.type), ...place.amenities.slice(0, MAX_AMENITY_COUNT)]);
 }
 
-/** Everything that a row shows, with the warning early and the direction spelled out. */
-export function describeMatchForScreenReader(match: PlaceMatch, today: CalendarDate): string {
-  const { place, stocking, hasSpecialLaw } = match;
-  return [
-    place.name,
-    hasSpecialLaw && i18n.t('map.specialLaw'),
-    place.town,
-    describeOffset(match, 'long'),
-    describeMatchFacts(match),
-    stocking && describeTimeSince(stocking.date, today),
-  ]
-    .filter(Boolean)
-    .join(', ');
+/** The texts of a row or a card. Each is null where it does not apply. */
+export function describeMatch(match: PlaceMatch, today: CalendarDate) {
+  const { stocking, direction, hasSpecialLaw } = match;
+  return {
+    offset: describeOffset(match),
+    /** The stocking, or else the type and the first amenities. */
+    facts: describeFacts(match),
+    age: stocking && describeTimeSince(stocking.date, today),
+    specialLaw: hasSpecialLaw ? i18n.t('map.specialLaw') : null,
+    /** For screen readers, which mispronounce "NE". */
+    spokenDirection:
+      direction && i18n.t('map.toDirection', { direction: describeDirection(direction, 'long') }),
+  };
+}
+
+/** Give the visible `texts` in their visual order, as voice control requires. */
+export function joinAccessibleName(texts: (string | null)[]): string {
+  return texts.filter(Boolean).join(', ');
 }

@@ -15,8 +15,6 @@ interface UserView {
   frame: BoundingBox | null;
 }
 
-export type SearchArea = ReturnType<typeof useSearchArea>;
-
 /** The circle whose places are listed, around the origin or a panned-to spot, and its camera. */
 export function useSearchArea(origin: Origin | null, radiusKm: number) {
   const mapRef = useRef<MapCanvasHandle>(null);

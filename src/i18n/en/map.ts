@@ -33,6 +33,7 @@ export const map = {
     W: { short: 'W', long: 'west' },
     NW: { short: 'NW', long: 'northwest' },
   },
+  toDirection: 'to the {{direction}}',
   timeSince: {
     today: 'Today',
     days_one: 'Yesterday',
@@ -67,7 +68,7 @@ export const map = {
       notGranted: {
         title: 'Where are you headed?',
         message:
-          'Search for a town, or use your location to list the nearest places. It is not sent to the agency.',
+          'Search for a town, or use your location to sort by distance. The map never sends it.',
       },
       searching: {
         title: 'Finding your location…',
@@ -123,6 +124,7 @@ export const map = {
     freshnessKey: 'Last stocked',
     stockingTitle: 'Stocking filters',
     species: 'Species',
+    speciesAndDate: 'Species & date',
     anySpecies: 'Any species',
     speciesCount: '{{count}} species',
     stockedWithin: 'Stocked within',

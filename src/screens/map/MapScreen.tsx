@@ -65,7 +65,7 @@ export function MapScreen({ navigation, route }: BottomTabScreenProps<TabParams,
         {view === 'list' && <PlaceList results={results} />}
         {view === 'map' && (
           <>
-            <MapButtons area={results.area} />
+            <MapButtons results={results} />
             <MapTray
               results={results}
               onSelectPlace={setSelectedPlaceId}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { describeDistance } from '../../../i18n/describePlace';
+import { describeDistance, joinFacts } from '../../../i18n/describePlace';
 import { spacing } from '../../../theme';
 import { Chip } from '../../common/Chip';
 import { OriginChip } from '../OriginChip';
@@ -22,13 +22,10 @@ export function FilterBar({ results }: { results: MapResults }) {
   const { layers, radiusKm, species, stockedWithinDays, amenity } = choices;
 
   const layerNames = layers.map(layer => t(`map.layers.${layer}`)).join(', ');
-  const speciesLabel =
-    species.length > 1
-      ? t('map.filters.speciesCount', { count: species.length })
-      : (species[0] ?? t('map.filters.anySpecies'));
-  const periodLabel = stockedWithinDays
-    ? t('map.filters.days', { count: stockedWithinDays })
-    : t('map.filters.anyTime');
+  const stockingFilters = joinFacts([
+    species.length > 1 ? t('map.filters.speciesCount', { count: species.length }) : species[0],
+    stockedWithinDays && t('map.filters.days', { count: stockedWithinDays }),
+  ]);
 
   function getChipProps(sheetName: SheetName, label: string, value: string) {
     return {
@@ -70,23 +67,21 @@ export function FilterBar({ results }: { results: MapResults }) {
         )}
         <OriginChip isFloating />
         <Chip {...getChipProps('radius', t('map.filters.radius'), describeDistance(radiusKm))} />
+        {layers.includes('stocked_water') && (
+          <Chip
+            {...getChipProps(
+              'stocking',
+              t('map.filters.stockingTitle'),
+              stockingFilters || t('map.filters.speciesAndDate'),
+            )}
+            isSelected={stockingFilters !== ''}
+          />
+        )}
         <Chip
           {...getChipProps('layers', t('map.filters.layers'), layerNames)}
           label={t('map.filters.layers')}
           leading={<LayerSwatches layers={layers} />}
         />
-        {layers.includes('stocked_water') && (
-          <>
-            <Chip
-              {...getChipProps('stocking', t('map.filters.species'), speciesLabel)}
-              isSelected={species.length > 0}
-            />
-            <Chip
-              {...getChipProps('stocking', t('map.filters.stockedWithin'), periodLabel)}
-              isSelected={stockedWithinDays !== null}
-            />
-          </>
-        )}
       </ScrollView>
       <RadiusSheet {...getSheetProps('radius')} />
       <LayerSheet {...getSheetProps('layers')} />

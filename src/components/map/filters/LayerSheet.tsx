@@ -25,6 +25,9 @@ export function LayerSheet(props: FilterSheetProps) {
 
   return (
     <FilterSheet {...props} title={t('map.filters.layers')}>
+      <Field label={t('map.filters.freshnessKey')}>
+        <FreshnessKey />
+      </Field>
       <Column gap={4}>
         {placeTypes.map(layer => {
           const isOn = choices.layers.includes(layer);
@@ -49,9 +52,6 @@ export function LayerSheet(props: FilterSheetProps) {
           );
         })}
       </Column>
-      <Field label={t('map.filters.freshnessKey')}>
-        <FreshnessKey />
-      </Field>
     </FilterSheet>
   );
 }

@@ -1,24 +1,35 @@
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, floatingShadow, radii, sizes, spacing } from '../../../theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { colors, floatingShadow, radii, spacing } from '../../../theme';
+import { FreshnessKey } from '../../mapCanvas/FreshnessKey';
 import { CompactPrompt } from '../CompactPrompt';
 import { TrayCards, type TrayCardsProps } from './TrayCards';
 import { TrayHeader } from './TrayHeader';
+
+/** On a shorter screen the key to the pins is in the layer sheet only. */
+const MIN_HEIGHT_FOR_KEY = 720;
 
 type MapTrayProps = TrayCardsProps & Pick<ViewProps, 'onLayout'>;
 
 /** The listed places as sideways cards under the map, or the reason why there are none. */
 export function MapTray({ results, onSelectPlace, onLayout }: MapTrayProps) {
+  const { places, area, matches, prompt } = results;
+  const { height, fontScale } = useWindowDimensions();
+  const showsKey =
+    !prompt && height / fontScale >= MIN_HEIGHT_FOR_KEY && matches.some(match => match.freshness);
   return (
     <View onLayout={onLayout} style={styles.tray}>
-      {results.prompt ? (
+      {places.data && area.center && <TrayHeader results={results} />}
+      {prompt ? (
         <ScrollView tabIndex={0} contentContainerStyle={styles.prompt}>
-          <CompactPrompt {...results.prompt} />
+          <CompactPrompt {...prompt} />
         </ScrollView>
       ) : (
-        <>
-          <TrayHeader results={results} />
-          <TrayCards results={results} onSelectPlace={onSelectPlace} />
-        </>
+        <TrayCards results={results} onSelectPlace={onSelectPlace} />
+      )}
+      {showsKey && (
+        <View aria-hidden style={styles.key}>
+          <FreshnessKey />
+        </View>
       )}
     </View>
   );
@@ -33,11 +44,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     ...floatingShadow,
   },
-  prompt: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    paddingHorizontal: spacing.mapInset,
-    paddingVertical: 4,
-  },
+  prompt: { paddingHorizontal: spacing.mapInset, paddingVertical: 2 },
+  key: { paddingTop: 6, paddingHorizontal: spacing.mapInset },
 });

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 import type { PlaceMatch } from '../../../../domain/places/placeQuery';
 import { useToday } from '../../../hooks/useToday';
-import { describeOffset } from '../../../i18n/describePlace';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Row';
 import { Text } from '../../common/Text';
-import { describeMatchFacts, describeMatchForScreenReader } from '../describeMatch';
-import { PlaceBadges } from '../PlaceBadges';
+import { describeMatch, joinAccessibleName } from '../describeMatch';
 import { PlaceDisc } from '../PlaceDisc';
+import { SpecialLawTag } from '../SpecialLawTag';
 import { useOpenPlace } from '../useOpenPlace';
 
 /** The list shows the same facts at the full font size. */
@@ -16,38 +15,50 @@ const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
 /** A `PlaceRow` in three short lines. */
 export function TrayCard({ match, width }: { match: PlaceMatch; width: number }) {
-  const today = useToday();
   const openPlace = useOpenPlace();
-  const { place } = match;
+  const { id, name, town } = match.place;
+  const { offset, facts, age, specialLaw, spokenDirection } = describeMatch(match, useToday());
+  const texts = [name, offset, facts, age, town, specialLaw, spokenDirection];
   return (
     <Card
-      accessibilityLabel={describeMatchForScreenReader(match, today)}
-      onPress={() => openPlace(place.id)}
+      accessibilityLabel={joinAccessibleName(texts)}
+      onPress={() => openPlace(id)}
       style={[styles.card, { width }]}
     >
       <Row gap={6}>
         <PlaceDisc type={match.layer} size={22} />
         <Text {...lineProps} variant="cardTitle" style={styles.filling}>
-          {place.name}
+          {name}
         </Text>
         <Text {...lineProps} variant="label" color="accent">
-          {describeOffset(match)}
+          {offset}
         </Text>
       </Row>
       <Text {...lineProps} variant="caption" color="text">
-        {describeMatchFacts(match)}
+        {facts}
       </Text>
-      <Row gap={6}>
+      <Row style={styles.lastLine}>
+        {age !== null && (
+          <Text
+            {...lineProps}
+            variant="badge"
+            color={match.freshness === 'older' ? 'supporting' : 'caution'}
+          >
+            {age}
+          </Text>
+        )}
         <Text {...lineProps} variant="caption" style={styles.filling}>
-          {place.town}
+          {town}
         </Text>
-        <PlaceBadges match={match} today={today} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+        {match.hasSpecialLaw && <SpecialLawTag maxFontSizeMultiplier={MAX_FONT_SCALE} />}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: 10, paddingVertical: 8 },
+  card: { gap: 2, paddingHorizontal: 10, paddingTop: 8, paddingBottom: 6 },
+  // As high as the tag, so that the tray, and with it the map, keeps its height while cards scroll.
+  lastLine: { minHeight: 24 },
   filling: { flex: 1 },
 });
