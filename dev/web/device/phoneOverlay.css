@@ -8,15 +8,15 @@
 
 .sample-mark {
   top: 0;
-  right: 12px;
-  padding: 0 6px;
-  border-radius: 0 0 4px 4px;
+  right: 0;
+  padding: 0 3px 0 4px;
+  border-radius: 0 0 0 4px;
   background: #c4a882;
-  font: 9px/13px PublicSans-Bold;
+  font: 8px/11px PublicSans-Bold;
   letter-spacing: 0.6px;
 }
 .sample-mark::before {
-  content: 'SAMPLE DATA';
+  content: 'SAMPLE';
 }
 
 .system-banner {
