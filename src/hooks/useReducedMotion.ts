@@ -1,12 +1,9 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
-export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => subscription.remove();
-  }, []);
-  return isReduced;
-}
+/** One shared value, so that a component which mounts later starts with the right setting. */
+export const useReducedMotion = create<boolean>(setState => {
+  void AccessibilityInfo.isReduceMotionEnabled().then(isReduced => setState(isReduced));
+  AccessibilityInfo.addEventListener('reduceMotionChanged', isReduced => setState(isReduced));
+  return false;
+});

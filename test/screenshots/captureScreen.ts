@@ -26,8 +26,6 @@ async function applyFormat(page: Page, { width, height, textScale }) {
  * the formats side by side as `name.png`.
  */
 export async function captureScreen(page: Page, name: string) {
-  expect.soft(await findAccessibilityViolations(page), `axe on ${name}`).toEqual([]);
-
   const panels = [];
   let left = 0;
   for (const format of formats) {
@@ -37,6 +35,7 @@ export async function captureScreen(page: Page, name: string) {
     left += format.width + SHEET_GAP;
   }
   await applyFormat(page, phone);
+  expect.soft(await findAccessibilityViolations(page), `axe on ${name}`).toEqual([]);
 
   const height = Math.max(...formats.map(format => format.height));
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import Svg, {
   Circle,
   Defs,
@@ -38,31 +38,33 @@ const foregroundPines = (
 
 /** Dawn over a lake. A phone shows the middle half, and a tablet the whole width. */
 export const Landscape = memo(function Landscape() {
+  // Gradient ids must be unique among the copies on mounted screens.
+  const id = useId();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 780 200" preserveAspectRatio="xMidYMax slice">
       <Defs>
-        <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
+        <LinearGradient id={`${id}sky`} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={colors.page} />
           <Stop offset="0.52" stopColor={art.skyMiddle} />
           <Stop offset="0.78" stopColor={art.skyLow} />
           <Stop offset="0.95" stopColor={art.horizon} />
         </LinearGradient>
-        <RadialGradient id="glow">
+        <RadialGradient id={`${id}glow`}>
           <Stop offset="0" stopColor={art.horizon} stopOpacity={0.8} />
           <Stop offset="1" stopColor={art.horizon} stopOpacity={0} />
         </RadialGradient>
-        <LinearGradient id="lake" x1="0" y1="0" x2="0" y2="1">
+        <LinearGradient id={`${id}lake`} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={art.lakeTop} />
           <Stop offset="0.5" stopColor={art.lakeMiddle} />
           <Stop offset="1" stopColor={colors.page} />
         </LinearGradient>
-        <LinearGradient id="pines" x1="0" y1="0" x2="0" y2="1">
+        <LinearGradient id={`${id}pines`} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0.7" stopColor={art.foreground} />
           <Stop offset="1" stopColor={colors.page} />
         </LinearGradient>
       </Defs>
-      <Rect width={780} height={SHORE_Y} fill="url(#sky)" />
-      <Circle cx={488} cy={100} r={72} fill="url(#glow)" />
+      <Rect width={780} height={SHORE_Y} fill={`url(#${id}sky)`} />
+      <Circle cx={488} cy={100} r={72} fill={`url(#${id}glow)`} />
       <Circle cx={488} cy={100} r={15} fill={art.sun} />
       <Path
         fill={art.farRidge}
@@ -77,7 +79,7 @@ export const Landscape = memo(function Landscape() {
         fill={art.nearRidge}
         d="M0 132q70-16 140-3t130-5q44-8 96 3t112 3q60-12 130-3t172-4v23H0z"
       />
-      <Rect y={SHORE_Y} width={780} height={200 - SHORE_Y} fill="url(#lake)" />
+      <Rect y={SHORE_Y} width={780} height={200 - SHORE_Y} fill={`url(#${id}lake)`} />
       <Path fill={art.treeLine} d={shorePines} />
       <Rect y={SHORE_Y - 4} width={780} height={6} fill={art.treeLine} />
       <Path
@@ -97,7 +99,7 @@ export const Landscape = memo(function Landscape() {
         fill={art.foreground}
         d="M338 172q6-8 20-7l10 1q-2-5-1-8 2-4 7-3 3 1 4 2l7 2-8 1q-3 0-3 3 5 4 4 9z"
       />
-      <Path fill="url(#pines)" d={foregroundPines} />
+      <Path fill={`url(#${id}pines)`} d={foregroundPines} />
       <Path fill={colors.page} d="M0 186q110-8 200 1t90 13H0zM470 200q60-14 130-15t180 1v14z" />
     </Svg>
   );
