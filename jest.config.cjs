@@ -27,5 +27,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/native/setUpBackend.mjs',
+  globalTeardown: '<rootDir>/test/native/tearDownBackend.mjs',
   testTimeout: 180_000,
 };
