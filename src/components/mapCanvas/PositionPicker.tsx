@@ -45,7 +45,17 @@ function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionP
   }
 
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.page,
+        {
+          paddingTop: insets.top,
+          paddingRight: insets.right,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+        },
+      ]}
+    >
       <Row style={styles.header}>
         <Text variant="heading" color="heading" role="heading" style={styles.title}>
           {title}

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { formatPosition } from '../../../domain/format/formatNumber';
 import { isInsideBoundary } from '../../../domain/geo/boundary';
-import { getDistanceKm } from '../../../domain/geo/distance';
 import type { Position } from '../../../domain/geo/position';
 import { stateBoundary } from '../../../region/boundary';
 import { region } from '../../../region/region';
-import { towns } from '../../../region/towns';
+import { describePosition } from '../../i18n/describePosition';
 import { Column } from '../common/Column';
 import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
@@ -14,20 +13,18 @@ import { Text } from '../common/Text';
 /** Larger text would leave no room for the map. */
 const MAX_FONT_SCALE = 1.5;
 
-function findNearestTown(position: Position) {
-  return towns.reduce((a, b) => (getDistanceKm(position, a) <= getDistanceKm(position, b) ? a : b));
-}
-
 export function PositionSummary({ position }: { position: Position | null }) {
   const { t } = useTranslation();
   const isOutside = position !== null && !isInsideBoundary(position, stateBoundary);
 
-  function describePosition(): string {
+  function getTitle(): string {
     if (!position) return t('mapCanvas.picker.noPosition');
     if (isOutside) return t('mapCanvas.picker.outsideRegion', { region: region.name });
-    return t('mapCanvas.picker.nearTown', { town: findNearestTown(position).name });
+    return describePosition(position);
   }
 
+  const title = getTitle();
+  const detail = position ? formatPosition(position) : t('mapCanvas.picker.instructions');
   return (
     <Row gap={12}>
       <IconDisc
@@ -40,11 +37,13 @@ export function PositionSummary({ position }: { position: Position | null }) {
           color={isOutside ? 'caution' : 'text'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {describePosition()}
+          {title}
         </Text>
-        <Text variant="supporting" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {position ? formatPosition(position) : t('mapCanvas.picker.instructions')}
-        </Text>
+        {detail !== title && (
+          <Text variant="supporting" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {detail}
+          </Text>
+        )}
       </Column>
     </Row>
   );

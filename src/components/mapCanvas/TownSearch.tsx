@@ -5,9 +5,9 @@ import type { Town } from '../../../domain/geo/position';
 import { searchTowns } from '../../services/places/searchTowns';
 import { colors, spacing } from '../../theme';
 import { Column } from '../common/Column';
-import { ListRow } from '../common/ListRow';
 import { SearchBox } from '../common/SearchBox';
 import { Text } from '../common/Text';
+import { TownList } from '../map/TownList';
 
 const MAX_RESULT_COUNT = 12;
 
@@ -39,18 +39,15 @@ export function TownSearch({ onSelect, children }: TownSearchProps) {
           {children}
         </Column>
         {isSearching && (
-          <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-            {results.map(town => (
-              <ListRow
-                key={`${town.name}, ${town.county}`}
-                icon="home-city-outline"
-                label={town.name}
-                description={t('mapCanvas.picker.county', { county: town.county })}
-                onPress={() => selectTown(town)}
-              />
-            ))}
-            {results.length === 0 && (
-              <Text variant="supporting" isCentered style={styles.noMatch}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.results}
+          >
+            {results.length > 0 ? (
+              <TownList towns={results} onSelect={selectTown} />
+            ) : (
+              <Text variant="supporting" isCentered>
                 {t('mapCanvas.picker.noTown')}
               </Text>
             )}
@@ -69,5 +66,5 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   hidden: { display: 'none' },
-  noMatch: { padding: spacing.betweenSections },
+  results: { padding: spacing.gutter },
 });

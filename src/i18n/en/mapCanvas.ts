@@ -19,11 +19,9 @@ export const mapCanvas = {
   picker: {
     mapLabel: 'Map for choosing a spot',
     searchTown: 'Jump to a town',
-    county: '{{county}} County',
     noTown: 'No town by that name. Check the spelling, or try a town nearby.',
     noPosition: 'No spot chosen yet',
     instructions: 'Drag the map, or tap a spot.',
-    nearTown: 'Near {{town}}',
     outsideRegion: 'Outside {{region}}',
     confirm: 'Use this spot',
   },
