@@ -1,4 +1,4 @@
-/** The sources of `layers/`, as the About screen lists them. Add those of any `REGION_LAYERS`. */
+/** The About screen's sources for `layers/` and, in the last entry, for `REGION_LAYERS`. */
 export const dataCredits = [
   {
     subject: 'Lakes and state boundary',
@@ -14,5 +14,10 @@ export const dataCredits = [
   {
     subject: 'Towns',
     attribution: 'US Census Bureau gazetteer; centers and population from GeoNames, CC BY 4.0',
+  },
+  {
+    subject: 'Detailed map layers, where included',
+    attribution:
+      'US Geological Survey (1:1,000,000 data, NHD, PAD-US 3.0 and GNIS); Maine DEP lake list; US Census Bureau, with its districts via unitedstates/districts, CC0',
   },
 ] as const;

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
+import { getToday } from '../../backend/context';
 import { RefusalError } from '../../backend/http/RefusalError';
 import { registerRoute } from '../../backend/http/registerRoute';
 import { checkBirthDate } from '../../domain/accounts/birthDate';
 import type { Login, SignUp } from '../../domain/accounts/credentials';
 import { accountRoutes, type SessionGrant } from '../../domain/accounts/routes';
 import type { User } from '../../domain/accounts/user';
-import { getToday } from '../../backend/context';
 import type { MemoryState } from './memoryState';
 
 const emptyProfile = {

@@ -21,6 +21,7 @@ import { colors } from '../theme';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
+import { useUserChangeKey } from './useUserChangeKey';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -47,6 +48,7 @@ export function RootNavigator() {
   const { session } = useServices();
   const navigationRef = useNavigationContainerRef<RootParams>();
   const stackOptions = useStackOptions();
+  const userChangeKey = useUserChangeKey();
 
   useEffect(
     () =>
@@ -65,9 +67,11 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {featureScreens.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+        <Stack.Group navigationKey={userChangeKey}>
+          {featureScreens.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { accountDeletionSchema } from '../../../domain/accounts/credentials';
 import { useServices } from '../../hooks/useServices';
-import { useOpenTab } from '../../navigation/useOpenTab';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { useFormSubmission } from '../form/useFormSubmission';
 import { useSchemaForm } from '../form/useSchemaForm';
@@ -10,12 +9,9 @@ import { PasswordField } from './PasswordField';
 export function DeletionSheet({ email, onClose }: { email: string; onClose(): void }) {
   const { t } = useTranslation();
   const { account } = useServices();
-  const openTab = useOpenTab();
   const form = useSchemaForm(accountDeletionSchema, { password: '' });
-  const submission = useFormSubmission(form, async ({ password }) => {
-    await account.deleteAccount(password);
-    openTab({ screen: 'Account' });
-  });
+  // The navigator closes this screen once the user is gone.
+  const submission = useFormSubmission(form, ({ password }) => account.deleteAccount(password));
   return (
     <ConfirmSheet
       isVisible

@@ -34,7 +34,9 @@ export function ProfileCard({ user }: { user: User }) {
         </View>
         <Column gap={0} fills>
           {user.fullName ? <Text variant="title">{user.fullName}</Text> : null}
-          <Text variant="supporting">{user.email}</Text>
+          <Text variant="supporting" maxFontSizeMultiplier={1.5}>
+            {user.email}
+          </Text>
         </Column>
       </Row>
       {hasProfile(user) && (

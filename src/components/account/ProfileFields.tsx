@@ -44,13 +44,6 @@ export function ProfileFields({ form }: { form: UseFormReturn<Profile, unknown, 
         {...getNextFieldProps(form, 'dob')}
       />
       <BirthDateField control={control} name="dob" autoComplete="birthdate-full" />
-      <FormChoiceField
-        control={control}
-        name="residency"
-        label={t('account.fields.residency')}
-        hint={t('account.fields.residencyHint', { regionName: region.name })}
-        options={residencies.map(value => ({ value, label: t(`account.residencies.${value}`) }))}
-      />
       <Section title={t('account.profile.contact')}>
         <Column gap={spacing.betweenFields}>
           {addressFields.map(({ nextName, ...fieldProps }) => (
@@ -73,6 +66,14 @@ export function ProfileFields({ form }: { form: UseFormReturn<Profile, unknown, 
           />
         </Column>
       </Section>
+      {/* Last, because a choice cannot take focus to scroll its error into view. */}
+      <FormChoiceField
+        control={control}
+        name="residency"
+        label={t('account.fields.residency')}
+        hint={t('account.fields.residencyHint', { regionName: region.name })}
+        options={residencies.map(value => ({ value, label: t(`account.residencies.${value}`) }))}
+      />
     </>
   );
 }

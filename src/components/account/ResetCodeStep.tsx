@@ -9,7 +9,7 @@ import { CodeActions } from './CodeActions';
 import { CodeField } from './CodeField';
 import { PasswordField } from './PasswordField';
 import { ScreenIntro } from './ScreenIntro';
-import { useAuthenticationFlow } from './useAuthenticationFlow';
+import { useFinishAuthentication } from './useFinishAuthentication';
 
 interface ResetCodeStepProps {
   title: string;
@@ -20,10 +20,11 @@ interface ResetCodeStepProps {
 export function ResetCodeStep({ title, email, onBack }: ResetCodeStepProps) {
   const { t } = useTranslation();
   const { account, toast } = useServices();
-  const runAuthentication = useAuthenticationFlow();
+  const finishAuthentication = useFinishAuthentication();
   const form = useSchemaForm(passwordResetSchema, { email, code: '', password: '' });
   const submission = useFormSubmission(form, async reset => {
-    await runAuthentication(() => account.resetPassword(reset));
+    await account.resetPassword(reset);
+    finishAuthentication();
     toast.setState({ message: t('account.reset.done') });
   });
 

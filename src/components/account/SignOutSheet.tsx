@@ -21,7 +21,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
       onConfirm={signingOut.mutate}
       onClose={onClose}
     >
-      <UnsentItemsWarning occasion="signIn" />
+      <UnsentItemsWarning action="signOut" />
     </ConfirmSheet>
   );
 }

@@ -1,27 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { Notice } from '../common/Notice';
 
-/** Lists the outbox, with what `occasion` means for it. Draws nothing when it is empty. */
-export function UnsentItemsWarning({ occasion }: { occasion: 'signIn' | 'deletion' }) {
+/** Tells what `action` means for the outbox. Draws nothing when the outbox is empty. */
+export function UnsentItemsWarning({ action }: { action: 'signIn' | 'signOut' | 'deletion' }) {
   const { t } = useTranslation();
   const { field } = useServices();
   const { user } = useSession();
   const count = usePersistedValue(field.outbox.store).length;
   if (!user || count === 0) return null;
 
-  const lines = [
-    t(`account.${occasion}.unsentMessage`, { email: user.email }),
-    ...field.listUnsentItems().map(item => `• ${item.description}`),
-  ];
+  const itemList = field
+    .listUnsentItems()
+    .map(item => `• ${item.description}`)
+    .join('\n');
   return (
     <Notice
       tone="caution"
       icon="cloud-upload-outline"
-      title={t(`account.${occasion}.unsent`, { count })}
-      message={lines.join('\n')}
+      title={t(action === 'deletion' ? 'account.unsent.lost' : 'account.unsent.waiting', { count })}
+      message={t(`account.unsent.${action}`, { email: user.email, itemList })}
     />
   );
 }

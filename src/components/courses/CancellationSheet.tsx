@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Registration } from '../../../domain/courses/registration';
@@ -13,8 +12,6 @@ interface CancellationSheetProps {
 export function CancellationSheet({ registration, onClose }: CancellationSheetProps) {
   const { t } = useTranslation();
   const { courses, toast } = useServices();
-  // A 401 opens sign-in, which a visible modal would cover.
-  const isFocused = useIsFocused();
   const cancellation = useMutation({
     mutationFn: () => courses.cancelRegistration(registration.id),
     onSuccess() {
@@ -25,7 +22,7 @@ export function CancellationSheet({ registration, onClose }: CancellationSheetPr
   const status = registration.status === 'waitlisted' ? 'waitlisted' : 'registered';
   return (
     <ConfirmSheet
-      isVisible={isFocused}
+      isVisible
       isDestructive
       title={t('courses.cancellation.title')}
       message={t(`courses.cancellation.${status}`, {

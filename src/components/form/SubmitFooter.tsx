@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../common/ErrorNotice';
+import { describeError } from '../../i18n/describeError';
 import { OnlineButton } from '../common/OnlineButton';
+import { Text } from '../common/Text';
 import type { useFormSubmission } from './useFormSubmission';
 
 interface SubmitFooterProps {
@@ -14,7 +15,18 @@ export function SubmitFooter({ label, submission, offlineMessage }: SubmitFooter
   const { t } = useTranslation();
   return (
     <>
-      <ErrorNotice error={submission.error} />
+      {submission.error && (
+        <Text
+          variant="supporting"
+          color="negative"
+          role="alert"
+          aria-live="polite"
+          isCentered
+          maxFontSizeMultiplier={1.5}
+        >
+          {describeError(submission.error)}
+        </Text>
+      )}
       <OnlineButton
         label={label}
         offlineMessage={offlineMessage ?? t('account.needsConnection')}

@@ -32,7 +32,7 @@ export const about = {
       },
       reports: {
         title: 'Tags and observations',
-        body: 'They go to the agency under your name, with their place and time. Other users never see them. Photos lose their hidden location data before they leave your phone.',
+        body: 'They go to the agency with their place and time, linked to your account. Other users never see them. Photos lose their hidden location data before they leave your phone.',
       },
       payments: {
         title: 'Payments',

@@ -36,12 +36,21 @@ export const account = {
     app: 'This app',
     links: {
       Orders: { label: 'Past orders', description: 'Purchases and receipts' },
-      MyHarvests: { label: 'My harvests', description: 'Turkey tags and confirmations' },
+      MyHarvests: { label: 'My harvests', description: 'Your turkey tags' },
       MyObservations: { label: 'My observations', description: 'Wildlife you reported' },
       MyRegistrations: { label: 'My registrations', description: 'Courses and workshops' },
       Vehicles: { label: 'Vehicles and boats', description: 'Decals and renewals' },
       SavedWaters: { label: 'Saved waters', description: 'The places you follow' },
     },
+  },
+  unsent: {
+    waiting_one: '1 unsent item is waiting',
+    waiting_other: '{{count}} unsent items are waiting',
+    lost_one: '1 unsent item will be lost',
+    lost_other: '{{count}} unsent items will be lost',
+    signIn: 'Nothing is sent until {{email}} signs in on this phone.',
+    signOut: '{{itemList}}\nNothing is sent until you sign in again on this phone.',
+    deletion: 'The agency has not received:\n{{itemList}}',
   },
   signIn: {
     heading: 'Welcome back',
@@ -49,9 +58,6 @@ export const account = {
     expiredTitle: 'Your sign-in has expired',
     expiredMessage:
       'This happens after a password change or a long time away. Your wallet still works.',
-    unsent_one: '1 unsent item is waiting',
-    unsent_other: '{{count}} unsent items are waiting',
-    unsentMessage: 'Nothing is sent until {{email}} signs in on this phone.',
     dismiss: 'Not now',
     forgotPassword: 'Forgot password?',
     noAccount: 'New to Pinewater?',
@@ -107,9 +113,6 @@ export const account = {
   deletion: {
     title: 'Delete account',
     heading: 'This cannot be undone',
-    unsent_one: '1 unsent item will be lost',
-    unsent_other: '{{count}} unsent items will be lost',
-    unsentMessage: 'The agency has not received:',
     erasedTitle: 'What goes',
     erased: {
       profile: 'Your profile and sign-ins',

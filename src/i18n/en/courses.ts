@@ -3,7 +3,7 @@ export const courses = {
   types: { safety_course: 'Safety course', learn_to_hunt: 'Learn to hunt' },
   filters: {
     type: 'Type',
-    types: { safety_course: 'Safety', learn_to_hunt: 'Learn to hunt' },
+    types: { safety_course: 'Safety', learn_to_hunt: 'Workshops' },
     dates: 'Dates',
     anyDate: 'Any date',
     withinDays: 'Next {{count}} days',

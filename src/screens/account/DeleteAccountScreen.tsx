@@ -26,7 +26,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       }
     >
       <ScreenIntro icon="delete-outline" color="negative" title={t('account.deletion.heading')} />
-      <UnsentItemsWarning occasion="deletion" />
+      <UnsentItemsWarning action="deletion" />
       <ConsequenceList
         title={t('account.deletion.erasedTitle')}
         icon="close-circle-outline"

@@ -7,7 +7,7 @@ import { EmailField } from '../../components/account/EmailField';
 import { LandscapeCard } from '../../components/account/LandscapeCard';
 import { PasswordField } from '../../components/account/PasswordField';
 import { UnsentItemsWarning } from '../../components/account/UnsentItemsWarning';
-import { useAuthenticationFlow } from '../../components/account/useAuthenticationFlow';
+import { useFinishAuthentication } from '../../components/account/useFinishAuthentication';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -23,14 +23,15 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   const { account, session } = useServices();
   // Read once, so that the screen does not change while it closes after a sign-in.
   const [expiredUser] = useState(() => session.state.getState().user);
-  const runAuthentication = useAuthenticationFlow();
+  const finishAuthentication = useFinishAuthentication();
   const form = useSchemaForm(loginSchema, {
     email: route.params?.email ?? expiredUser?.email ?? '',
     password: '',
   });
-  const submission = useFormSubmission(form, login =>
-    runAuthentication(() => account.signIn(login)),
-  );
+  const submission = useFormSubmission(form, async login => {
+    await account.signIn(login);
+    finishAuthentication();
+  });
 
   const dismissButton = (
     <Button
@@ -53,7 +54,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
             title={t('account.signIn.expiredTitle')}
             message={t('account.signIn.expiredMessage')}
           />
-          <UnsentItemsWarning occasion="signIn" />
+          <UnsentItemsWarning action="signIn" />
         </>
       ) : (
         <LandscapeCard title={t('account.signIn.heading')} message={t('account.signIn.message')} />

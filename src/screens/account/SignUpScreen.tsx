@@ -7,7 +7,7 @@ import { AlternativeAction } from '../../components/account/AlternativeAction';
 import { EmailField } from '../../components/account/EmailField';
 import { LandscapeCard } from '../../components/account/LandscapeCard';
 import { PasswordField } from '../../components/account/PasswordField';
-import { useAuthenticationFlow } from '../../components/account/useAuthenticationFlow';
+import { useFinishAuthentication } from '../../components/account/useFinishAuthentication';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { getNextFieldProps } from '../../components/form/getNextFieldProps';
@@ -21,11 +21,12 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const { account } = useServices();
   const [id] = useState(() => generateUuid());
-  const runAuthentication = useAuthenticationFlow();
+  const finishAuthentication = useFinishAuthentication();
   const form = useSchemaForm(signUpSchema, { email: route.params?.email ?? '', password: '' });
-  const submission = useFormSubmission(form, credentials =>
-    runAuthentication(() => account.signUp({ ...credentials, id })),
-  );
+  const submission = useFormSubmission(form, async credentials => {
+    await account.signUp({ ...credentials, id });
+    finishAuthentication();
+  });
 
   return (
     <Screen
