@@ -1,6 +1,8 @@
 import type { Course } from '../../../../domain/courses/course';
 import { cancelCourse } from '../../../modules/courses/cancelCourse';
+import { enqueueCourseMail } from '../../../modules/courses/enqueueCourseMail';
 import { promoteWaitlisted } from '../../../modules/courses/promoteWaitlisted';
+import { listRoster } from '../../../modules/courses/queries';
 import { AgencyError } from '../../AgencyError';
 import { formatCount } from '../../formatCount';
 import { upsertRecords } from '../bulkQueries';
@@ -23,7 +25,21 @@ function assertNoParticipants(removedCourses: Course[]): void {
   );
 }
 
-async function updateParticipants(job: ImportJob, course: Course): Promise<void> {
+async function updateParticipants(job: ImportJob, stored: Course, course: Course): Promise<void> {
+  const hasNewTimeOrVenue =
+    course.start !== stored.start ||
+    course.venueName !== stored.venueName ||
+    course.venueTown !== stored.venueTown;
+  const recipients = hasNewTimeOrVenue ? await listRoster(job.db, course.id) : [];
+  for (const recipient of recipients) {
+    await enqueueCourseMail(job.db, 'courseChanged', course, recipient);
+  }
+  if (recipients.length > 0) {
+    job.summary.notes.push(
+      `${describeCourse(course)}: the change is emailed to ${formatCount(recipients.length, 'participant')}.`,
+    );
+  }
+
   const promotedCount = await promoteWaitlisted(job, course.id);
   if (promotedCount > 0) {
     job.summary.notes.push(
@@ -69,7 +85,7 @@ export const courseImporter: Importer<CourseField> = {
     await upsertRecords(db, 'courses', 'id', recordsToSave);
     for (const course of recordsToSave) {
       const stored = storedById.get(course.id);
-      if (stored && course.start > now) await updateParticipants(job, course);
+      if (stored && course.start > now) await updateParticipants(job, stored, course);
     }
     for (const courseId of idsToRemove) await cancelCourse(job, courseId);
   },

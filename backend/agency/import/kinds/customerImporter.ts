@@ -63,10 +63,14 @@ export const customerImporter: Importer<keyof typeof columns> = {
       .select([customerIdKey.as('id'), 'customerId', 'surname', 'dob', 'email'])
       .where(customerIdKey, '=', toAnyOf(fileRecords.map(({ id }) => id)))
       .execute();
+    const storedSpellings = new Map(storedRecords.map(({ id, customerId }) => [id, customerId]));
     const { recordsToSave } = compareRecords(job, {
       noun: 'customer',
       describeRecord: ({ customerId, id }) => customerId ?? id,
-      fileRecords,
+      fileRecords: fileRecords.map(record => ({
+        ...record,
+        customerId: storedSpellings.get(record.id) ?? record.customerId,
+      })),
       storedRecords,
     });
     const customers = recordsToSave.map(({ id, ...customer }) => customer);

@@ -59,14 +59,26 @@ function isNearby(a: Position, b: Position): boolean {
   return getDistanceKm(a, b) <= SAME_WATER_KM;
 }
 
-function findCodeMatches(index: PlaceIndex, { codes, towns, position }: Site): PlaceRecord[] {
-  const isSameReach = (place: PlaceRecord) =>
-    towns.length > 0 && place.town
-      ? towns.some(town => hasTown(place, town))
-      : isNearby(place, position);
-  return codes
+function hasSameName(a: Pick<Site, 'name'>, b: Pick<Site, 'name'>): boolean {
+  return toMatchKey(a.name) === toMatchKey(b.name);
+}
+
+/** A code alone is not trusted with a new name in a new locality: Excel turns 043 and 0043 into 43. */
+function findCodeMatches(index: PlaceIndex, site: Site): PlaceRecord[] {
+  const sharesLocality = (place: PlaceRecord) =>
+    site.towns.length > 0 && place.town
+      ? site.towns.some(town => hasTown(place, town))
+      : isNearby(place, site.position);
+  return site.codes
     .flatMap(code => index.findByCode(code))
-    .filter(place => !isFlowingWater(place) || isSameReach(place));
+    .filter(place => sharesLocality(place) || (hasSameName(place, site) && !isFlowingWater(place)));
+}
+
+function isSameWater(site: Site, otherSite: Site): boolean {
+  const sharesCode = site.codes.some(code => otherSite.codes.includes(code));
+  return (
+    isNearby(site.position, otherSite.position) || (sharesCode && hasSameName(site, otherSite))
+  );
 }
 
 function findNameMatches(index: PlaceIndex, { name, codes, towns, position }: Site): PlaceRecord[] {
@@ -125,9 +137,7 @@ export function assignPlaces<SiteType extends Site>(
   for (const site of remainingSites) {
     let place = findCandidates(index, site).find(candidate => {
       const primarySite = primarySites.get(candidate);
-      if (!primarySite) return true;
-      const sharesCode = site.codes.some(code => primarySite.codes.includes(code));
-      return isWaterType(type) && (sharesCode || isNearby(primarySite.position, site.position));
+      return !primarySite || (isWaterType(type) && isSameWater(site, primarySite));
     });
     if (!place) {
       place = createPlace(site, type, usedIds);

@@ -2,17 +2,17 @@ import type { Table } from './readTable';
 import type { SheetRecord } from './Sheet';
 
 const TOTAL_LABEL_PATTERN = /^((grand |sub-?)?totals?|sum)\b|\btotals?:?$/i;
-const BARE_TOTAL_LABEL_PATTERN = /^((grand |sub-?)?totals?|sum):?$/i;
+const DATE_OR_LONGITUDE_PATTERN = /\d[-/.]\w+[-/.]\d|\d, \d{4}|^-\d{2,3}[.,]\d+$/;
 
+/** A label such as "Total" or "Kennebec Total", with sums and little else. */
 function isTotalsRow(filledCells: string[], headerCount: number): boolean {
-  const labels = filledCells.filter(cell => /^\p{L}/u.test(cell));
-  if (labels.length === 1 && labels.every(label => BARE_TOTAL_LABEL_PATTERN.test(label))) {
-    return true;
-  }
-  // "Kennebec Total" is a totals row, and a shop named "Total Outdoors" is not.
-  const isSparse = filledCells.length <= headerCount / 2;
-  const hasCoordinate = filledCells.some(cell => /^-\d{2,3}[.,]\d+$/.test(cell));
-  return isSparse && !hasCoordinate && labels.some(label => TOTAL_LABEL_PATTERN.test(label));
+  if (!filledCells.some(cell => TOTAL_LABEL_PATTERN.test(cell))) return false;
+  // A shop named "Total Outdoors", or a stocking with the note "500 total".
+  if (filledCells.some(cell => DATE_OR_LONGITUDE_PATTERN.test(cell))) return false;
+
+  const labelCount = filledCells.filter(cell => /^\p{L}/u.test(cell)).length;
+  const hasSums = filledCells.length > labelCount;
+  return labelCount === 1 || (labelCount === 2 && hasSums && filledCells.length < headerCount);
 }
 
 /** Why a record below the header holds no data, or null when it may. */
@@ -25,8 +25,7 @@ export function classifyRecord(
   if (headers.every((header, index) => header === (cells[index] ?? ''))) return 'repeated header';
 
   const filledCells = cells.filter(Boolean);
-  const mentionsTotal = filledCells.some(cell => TOTAL_LABEL_PATTERN.test(cell));
-  if (mentionsTotal && isTotalsRow(filledCells, headers.length)) return 'totals';
+  if (isTotalsRow(filledCells, headers.length)) return 'totals';
   const isComment = filledCells.length === 1 && /^[#*]/.test(cells[0] ?? '');
   return isBelowData || isComment ? 'note' : null;
 }

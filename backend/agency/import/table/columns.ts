@@ -1,5 +1,6 @@
 import { AgencyError } from '../../AgencyError';
 import { toMatchKey } from '../names/matchKey';
+import { assertColumnCount } from './limits';
 import type { SheetRecord } from './Sheet';
 
 export interface Column {
@@ -76,6 +77,7 @@ export function findPresentColumns<Field extends string>(
   matchers: ColumnMatcher<Field>[],
   headers: string[],
 ): ColumnMatcher<Field>[] {
+  assertColumnCount(headers.length);
   const headerKeys = headers.map(toMatchKey);
   return matchers.filter(matcher => findIndexes(matcher, headerKeys).length > 0);
 }

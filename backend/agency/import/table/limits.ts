@@ -5,6 +5,8 @@ import { AgencyError } from '../../AgencyError';
 export const MAX_FILE_MEGABYTES = 25;
 export const MAX_UNPACKED_MEGABYTES = 100;
 export const MAX_ROW_COUNT = 250_000;
+/** As many as a spreadsheet has. */
+const MAX_COLUMN_COUNT = 16_384;
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Checks the size before reading any of the file. */
@@ -23,5 +25,13 @@ export async function readLimitedFile(filePath: string): Promise<Buffer> {
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
     throw new AgencyError(`The file is over the limit of ${formatNumber(MAX_ROW_COUNT)} rows.`);
+  }
+}
+
+export function assertColumnCount(columnCount: number): void {
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new AgencyError(
+      `The file is over the limit of ${formatNumber(MAX_COLUMN_COUNT)} columns.`,
+    );
   }
 }

@@ -23,8 +23,16 @@ export function parseParagraphs(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-export const parseWaterName = (text: string) => formatWaterName(parseLine(text));
-export const parseProperName = (text: string) => formatProperName(parseLine(text));
+/** Two stray quotation marks, such as ditto marks, turn the rows between them into one cell. */
+function parseName(text: string): string {
+  if (/[\r\n]/.test(text) && text.split(/[,;\t]/).length > 3) {
+    throw new ValueError('runs over several rows; check for a stray quotation mark');
+  }
+  return parseLine(text);
+}
+
+export const parseWaterName = (text: string) => formatWaterName(parseName(text));
+export const parseProperName = (text: string) => formatProperName(parseName(text));
 
 const regionSpellingsByKey = new Map(
   towns.flatMap(({ name, county }) => [name, county]).map(name => [toMatchKey(name), name]),
@@ -32,8 +40,8 @@ const regionSpellingsByKey = new Map(
 
 /** A town on the region's list takes the spelling that it has there. */
 export function parseTown(text: string): string {
-  const line = parseLine(text);
-  return regionSpellingsByKey.get(toMatchKey(line)) ?? toTitleCase(line);
+  const name = parseName(text);
+  return regionSpellingsByKey.get(toMatchKey(name)) ?? toTitleCase(name);
 }
 
 export const parseCounty = (text: string) => parseTown(text.replace(/ county$/i, ''));
@@ -86,7 +94,7 @@ export function parseFishSpecies(text: string): string {
   if (!/\p{L}{4}/u.test(text)) {
     throw new ValueError('is not a known species code; write the name, such as Brook trout');
   }
-  return parseLine(text)
+  return parseName(text)
     .toLowerCase()
     .replace(/^./, letter => letter.toUpperCase());
 }
