@@ -49,6 +49,12 @@ test('ranks the whole name, then its start, then its words, then the context', (
   ]);
 });
 
+test('ranks a misspelled whole name above longer names, whatever the sort key', () => {
+  const results = search('lnog pond', { limit: 1, getSortKey: water => -water.name.length });
+
+  expect(results).toEqual([{ name: 'Long Pond', town: 'Belgrade' }]);
+});
+
 test('orders equally good matches by the sort key before it applies the limit', () => {
   const results = search('lake', { limit: 1, getSortKey: water => -water.town.length });
 

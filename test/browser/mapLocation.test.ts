@@ -1,4 +1,4 @@
-import { GREENVILLE } from '../factories/places';
+import { AUGUSTA, GREENVILLE, offsetNorth } from '../factories/places';
 import { expect, test } from '../support/mapTest';
 
 test('acceptance 1: with location denied, the map shows the state and prompts for a town', async ({
@@ -41,7 +41,7 @@ test('a blocked permission leads to the system settings', async ({ app, map }) =
   await app.pressButton('Use my location');
   await app.pressButton('Open settings');
 
-  expect(JSON.stringify(await app.getDeviceLog())).toMatch(/settings/i);
+  expect((await app.getDeviceLog()).openedUrls).toEqual(['app-settings:']);
 });
 
 test('the map draws while the phone is still searching for a fix', async ({ map, page }) => {
@@ -90,6 +90,26 @@ test('after a sync at Augusta, the list is right offline in Greenville', async (
   await map.expectRowNames(['Wilson Pond', 'Prong Pond']);
   await expect(page.getByRole('status')).toContainText('Offline');
   await expect(app.getText(/^Saved today at 10:0\d AM/)).toBeVisible();
+});
+
+test('a new fix updates the distances and leaves a zoomed map where it is', async ({
+  app,
+  map,
+}) => {
+  await map.insertWater('Mill Pond', 8);
+  await map.insertWater('East Pond', 0, { lng: -69.53 });
+  await map.open();
+  await map.expectRowNames(['Mill Pond', 'East Pond']);
+  await expect(map.getPin('East Pond')).toBeInViewport();
+  await app.pressButton('Zoom in');
+  await expect(map.getPin('East Pond')).not.toBeInViewport();
+
+  await app.setDevice({ position: { ...offsetNorth(AUGUSTA, 1), lng: -69.53 } });
+  await app.setTime('2027-01-15T15:30:00Z');
+
+  await map.expectRowNames(['East Pond', 'Mill Pond']);
+  await expect(map.getPin('Mill Pond')).toBeInViewport();
+  await expect(map.getPin('East Pond')).not.toBeInViewport();
 });
 
 test('browsing sends no position', async ({ map, page }) => {

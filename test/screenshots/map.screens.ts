@@ -48,6 +48,9 @@ test('map, filters, list and search', async ({ app, page }) => {
   await captureScreen(page, 'map-search');
   await page.getByRole('searchbox').fill('zzzz');
   await captureScreen(page, 'map-search-no-match');
+
+  await app.openTab('Home');
+  await captureScreen(page, 'map-home-near-you');
 });
 
 test('without a location', async ({ app, page }) => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createPlaceIndex } from '../../../domain/places/createPlaceIndex';
 import type { Place } from '../../../domain/places/place';
 import type { Timestamp } from '../../../domain/dates/timestamp';
@@ -14,15 +15,22 @@ interface PublishedPlaces {
 
 export type PlaceSnapshot = Awaited<ReturnType<typeof buildPlaceSnapshot>>;
 
+/** A 304 then also tells the phone that its special-law marks are current. */
+function extendEtag(bodyEtag: string, lawPlaceIds: string[]): string {
+  const content = JSON.stringify([bodyEtag, [...lawPlaceIds].sort()]);
+  return `W/"${createHash('sha256').update(content).digest('base64url')}"`;
+}
+
 /** Indexes, serializes and compresses once per publication, so that a request does none of it. */
 export async function buildPlaceSnapshot({ places, lawPlaceIds, publishedAt }: PublishedPlaces) {
   const jsonByPlace = new Map(places.map(place => [place, JSON.stringify(place)]));
   const serializePlaces = (selection: Place[]) =>
     Buffer.from(`[${selection.map(place => jsonByPlace.get(place)).join(',')}]`);
+  const json = await buildCachedJson(serializePlaces(places));
   return {
     index: createPlaceIndex(places, lawPlaceIds),
     serializePlaces,
-    wholeState: await buildCachedJson(serializePlaces(places)),
+    wholeState: { ...json, etag: extendEtag(json.etag, lawPlaceIds) },
     lastModified: publishedAt && new Date(publishedAt).toUTCString(),
   };
 }

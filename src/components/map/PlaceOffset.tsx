@@ -6,9 +6,7 @@ import { describeDirection, describeDistance } from '../../i18n/describePlace';
 import { Icon, type IconName } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-
-/** Leaves the width to the place's name at large font sizes. */
-const MAX_FONT_SCALE = 1.3;
+import { COMPACT_FONT_SCALE } from './compactFontScale';
 
 const directionIcons: Record<CompassDirection, IconName> = {
   N: 'arrow-up',
@@ -27,13 +25,13 @@ export function PlaceOffset({ match: { distanceKm, direction } }: { match: Place
   if (distanceKm === null) return null;
   return (
     <View style={styles.offset}>
-      <Text variant="cardTitle" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="cardTitle" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {direction ? describeDistance(distanceKm) : t('map.distance.here')}
       </Text>
       {direction && (
         <Row gap={2}>
           <Icon name={directionIcons[direction]} size={14} color="hint" />
-          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {describeDirection(direction)}
           </Text>
         </Row>

@@ -7,6 +7,7 @@ import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
+import { COMPACT_FONT_SCALE } from './compactFontScale';
 import { describeMatch, joinAccessibleName } from './describeMatch';
 import { PlaceDisc } from './PlaceDisc';
 import { PlaceOffset } from './PlaceOffset';
@@ -29,25 +30,29 @@ export const PlaceRow = memo(function PlaceRow({ match }: { match: PlaceMatch })
     <Card accessibilityLabel={joinAccessibleName(texts)} onPress={() => openPlace(id)}>
       <Row gap={10} align="flex-start">
         <PlaceDisc type={match.layer} />
-        <Column gap={0} fills>
+        <Column fills>
           <Text variant="cardTitle">{name}</Text>
-          <Row gap={2} wraps style={styles.townLine}>
+          <Row gap={6} wraps>
             {town ? (
-              <Text variant="caption" style={styles.shrinking}>
+              <Text variant="caption" style={styles.town}>
                 {town}
               </Text>
             ) : null}
-            {match.hasSpecialLaw && <SpecialLawTag maxFontSizeMultiplier={1.5} />}
+            {match.hasSpecialLaw && <SpecialLawTag />}
           </Row>
         </Column>
         <PlaceOffset match={match} />
       </Row>
-      <Row gap={6} wraps isSpread>
-        <Text variant="supporting" color="text" style={styles.shrinking}>
+      <Row>
+        <Text variant="supporting" color="text" style={styles.facts}>
           {facts}
         </Text>
         {match.freshness && age ? (
-          <Badge {...freshnessBadges[match.freshness]} label={age} />
+          <Badge
+            {...freshnessBadges[match.freshness]}
+            label={age}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          />
         ) : null}
       </Row>
     </Card>
@@ -55,6 +60,6 @@ export const PlaceRow = memo(function PlaceRow({ match }: { match: PlaceMatch })
 });
 
 const styles = StyleSheet.create({
-  townLine: { columnGap: 8 },
-  shrinking: { flexShrink: 1 },
+  town: { flexShrink: 1 },
+  facts: { flex: 1 },
 });

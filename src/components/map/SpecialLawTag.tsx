@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { AttributeTag } from '../common/AttributeTag';
-import type { BadgeProps } from '../common/Badge';
 import { placeAppearance } from '../mapCanvas/placeAppearance';
+import { COMPACT_FONT_SCALE } from './compactFontScale';
 
-export function SpecialLawTag(props: Pick<BadgeProps, 'maxFontSizeMultiplier'>) {
+export function SpecialLawTag() {
   const { t } = useTranslation();
-  const { icon } = placeAppearance.special_law_water;
-  return <AttributeTag {...props} tone="negative" icon={icon} label={t('map.specialLaw')} />;
+  return (
+    <AttributeTag
+      tone="negative"
+      icon={placeAppearance.special_law_water.icon}
+      label={t('map.specialLaw')}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useOrigin } from '../../hooks/useOrigin';
 import { usePlaces } from '../../hooks/usePlaces';
 import { useToday } from '../../hooks/useToday';
@@ -8,11 +9,13 @@ import { CacheStatus } from '../common/CacheStatus';
 import { Card } from '../common/Card';
 import { LoadingState } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
+import { Row } from '../common/Row';
+import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { CompactPrompt } from './CompactPrompt';
 import { OriginChip } from './OriginChip';
 import { OriginPrompt } from './OriginPrompt';
-import { PlaceRow } from './PlaceRow';
+import { StockedWaterRow } from './StockedWaterRow';
 import { useDownloadPrompt } from './useDownloadPrompt';
 
 const WATER_COUNT = 3;
@@ -47,7 +50,13 @@ export function StockedNearYou() {
     if (!origin) return <OriginPrompt />;
     if (!matches) return <LoadingState />;
     if (matches.length === 0) return <Notice icon="fish" message={t('map.nearYou.none')} />;
-    return matches.map(match => <PlaceRow key={match.place.id} match={match} />);
+    return (
+      <RowGroup>
+        {matches.map(match => (
+          <StockedWaterRow key={match.place.id} match={match} />
+        ))}
+      </RowGroup>
+    );
   }
 
   return (
@@ -59,9 +68,17 @@ export function StockedNearYou() {
       }
       action={matches?.length ? { label: t('common.seeAll'), onPress: openList } : undefined}
     >
-      <OriginChip />
       {renderContent()}
-      <CacheStatus state={places} />
+      <Row wraps>
+        <View style={styles.cacheStatus}>
+          <CacheStatus state={places} />
+        </View>
+        <OriginChip />
+      </Row>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  cacheStatus: { flexGrow: 1, maxWidth: '100%' },
+});

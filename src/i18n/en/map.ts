@@ -59,7 +59,7 @@ export const map = {
   origin: {
     sheetTitle: 'Measure distances from',
     chipLabel: 'Distances from: {{origin}}',
-    approximate: 'Approximate location',
+    approximate: 'Approximate',
     lastKnown: 'Last known location',
     searchTown: 'Search by town',
     useLocation: 'Use my location',
@@ -119,7 +119,7 @@ export const map = {
   },
   filters: {
     radius: 'Radius',
-    radiusHint: 'Measured in a straight line. {{kilometers}} is {{miles}}.',
+    radiusHint: '{{kilometers}} is {{miles}}, in a straight line.',
     layers: 'Layers',
     freshnessKey: 'Last stocked',
     stockingTitle: 'Stocking filters',
@@ -140,9 +140,10 @@ export const map = {
     placeCount_other: '{{count, number}} places',
     within: '{{places}} within {{radius}}',
     withinArea: '{{places}} in the searched area',
+    newestFirst: 'newest first',
     sortLabel: 'Sort by',
     sortOrders: { nearest: 'Nearest', recent: 'Most recent' },
-    published: 'Published by the agency {{date}}',
+    published: 'Agency published {{date}}',
   },
   empty: {
     radiusTitle: 'No places in this radius — widen it',

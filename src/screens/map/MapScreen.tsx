@@ -14,6 +14,7 @@ import { useMapChoices } from '../../components/map/useMapChoices';
 import { useMapResults } from '../../components/map/useMapResults';
 import { useServices } from '../../hooks/useServices';
 import type { TabParams } from '../../navigation/routes';
+import { clearedFilters } from '../../services/places/mapChoices';
 import { colors, sizes } from '../../theme';
 
 export function MapScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'Map'>) {
@@ -30,7 +31,7 @@ export function MapScreen({ navigation, route }: BottomTabScreenProps<TabParams,
   useEffect(() => {
     if (!route.params) return;
     const { layers, amenity = null, view: requestedView = 'map' } = route.params;
-    updateChoices({ layers, amenity, view: requestedView });
+    updateChoices({ ...clearedFilters, layers, amenity, view: requestedView });
     setQuery('');
     recenter();
     // Cleared, so that the same link applies again after the user has changed the choices.

@@ -5,6 +5,8 @@ import { buildPlace } from '../../../test/factories/places';
 import { createFakeDevice } from '../../../test/support/createFakeDevice';
 import { createServices } from '../createServices';
 
+const viewpoint = { origin: null, today: '2027-01-15' };
+
 let server;
 let device;
 
@@ -105,13 +107,22 @@ test('a new place has its special-law mark from the moment it appears', async ()
   const observedMarks = new Set();
   cache.state.subscribe(({ index }) => {
     const place = index.getPlace('new');
-    const viewpoint = { origin: null, today: '2027-01-15' };
     if (place) observedMarks.add(index.labelPlace(place, viewpoint).hasSpecialLaw);
   });
 
   await cache.refresh();
 
   expect([...observedMarks]).toEqual([true]);
+});
+
+test('a new law marks an unchanged place at the next refresh of the places', async () => {
+  const cache = await launchCache();
+  server.records.lawSections.set('law', buildLawSection({ placeIds: ['old'] }));
+
+  await cache.refresh();
+
+  const { index } = cache.state.getState();
+  expect(index.labelPlace(index.getPlace('old'), viewpoint).hasSpecialLaw).toBe(true);
 });
 
 test.each([

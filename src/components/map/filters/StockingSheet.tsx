@@ -7,8 +7,8 @@ import { stockedWithinChoicesDays } from '../../../../domain/places/placeQuery';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 import { Chip } from '../../common/Chip';
-import { ChipGroup } from '../../common/ChipGroup';
 import { Field } from '../../common/Field';
+import { SegmentedControl } from '../../common/SegmentedControl';
 import { useMapChoices } from '../useMapChoices';
 import { FilterSheet, type FilterSheetProps } from './FilterSheet';
 import { toggleItem } from './toggleItem';
@@ -57,7 +57,7 @@ export function StockingSheet({ places, ...sheetProps }: FilterSheetProps & Spec
   return (
     <FilterSheet {...sheetProps} title={t('map.filters.stockingTitle')}>
       <Field label={t('map.filters.stockedWithin')}>
-        <ChipGroup
+        <SegmentedControl
           label={t('map.filters.stockedWithin')}
           options={periodOptions}
           value={choices.stockedWithinDays}

@@ -4,14 +4,15 @@ import { useToday } from '../../../hooks/useToday';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Row';
 import { Text } from '../../common/Text';
+import { COMPACT_FONT_SCALE } from '../compactFontScale';
 import { describeMatch, joinAccessibleName } from '../describeMatch';
+import { freshnessColors } from '../freshnessColors';
 import { PlaceDisc } from '../PlaceDisc';
 import { SpecialLawTag } from '../SpecialLawTag';
 import { useOpenPlace } from '../useOpenPlace';
 
 /** The list shows the same facts at the full font size. */
-const MAX_FONT_SCALE = 1.3;
-const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
 /** A `PlaceRow` in three short lines. */
 export function TrayCard({ match, width }: { match: PlaceMatch; width: number }) {
@@ -39,18 +40,14 @@ export function TrayCard({ match, width }: { match: PlaceMatch; width: number })
       </Text>
       <Row style={styles.lastLine}>
         {age !== null && (
-          <Text
-            {...lineProps}
-            variant="badge"
-            color={match.freshness === 'older' ? 'supporting' : 'caution'}
-          >
+          <Text {...lineProps} variant="badge" color={freshnessColors[match.freshness ?? 'older']}>
             {age}
           </Text>
         )}
         <Text {...lineProps} variant="caption" style={styles.filling}>
           {town}
         </Text>
-        {match.hasSpecialLaw && <SpecialLawTag maxFontSizeMultiplier={MAX_FONT_SCALE} />}
+        {match.hasSpecialLaw && <SpecialLawTag />}
       </Row>
     </Card>
   );

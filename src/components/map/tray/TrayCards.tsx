@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -17,7 +18,7 @@ const NEXT_CARD_VISIBLE_WIDTH = 14;
 
 export interface TrayCardsProps {
   results: MapResults;
-  /** Called with the place whose card the user has scrolled to. */
+  /** Called with the place whose card the user has scrolled to, and with null on unmount. */
   onSelectPlace(placeId: string | null): void;
 }
 
@@ -26,6 +27,8 @@ export function TrayCards({ results, onSelectPlace }: TrayCardsProps) {
   const availableWidth = useWindowDimensions().width - spacing.mapInset - CARD_GAP;
   const cardWidth = Math.min(MAX_CARD_WIDTH, availableWidth - NEXT_CARD_VISIBLE_WIDTH);
   const snapInterval = cardWidth + CARD_GAP;
+
+  useEffect(() => () => onSelectPlace(null), [onSelectPlace]);
 
   function selectLeadingCard({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const index = Math.round(nativeEvent.contentOffset.x / snapInterval);
