@@ -41,6 +41,25 @@ test('returns only the places that the query names', () => {
   expect(search('tyler').matches[0].places.map(place => place.id)).toEqual(['tyler']);
 });
 
+test('ranks a phrase above its scattered words', () => {
+  const scattered = buildLawSection({ body: 'Fishing through the ice.' });
+  const phrase = buildLawSection({ body: 'Closed to ice fishing.' });
+
+  const { matches } = createLawSearch([scattered, phrase], [])('ice fishing');
+
+  expect(matches.map(match => match.section)).toEqual([phrase, scattered]);
+});
+
+test('any query gives each section at most once', () => {
+  fc.assert(
+    fc.property(fc.string({ maxLength: 100 }), query => {
+      const ids = search(query).matches.map(match => match.section.id);
+      expect(ids).toEqual([...new Set(ids)]);
+    }),
+    { examples: [['(salmon['], ['a '.repeat(50)]] },
+  );
+});
+
 test('any word of a body finds its section and is highlighted', () => {
   const anyWord = fc.stringMatching(/^[A-Za-zéÉ0-9]{1,10}$/);
   fc.assert(
