@@ -61,13 +61,24 @@ test('"no special law" is qualified when the laws cannot be updated', async ({
   backend,
 }) => {
   await insertPlace(backend.context, pond);
+  await insertLawSection(backend.context);
   await app.open();
-  await app.getText(pond.name).waitFor();
+  await openPlaceByName(page, app, pond.name);
   backend.faultProxy.setFault({ kind: 'fail', requestPattern: 'GET /laws' });
+  await app.restart();
 
   await openPlaceByName(page, app, pond.name);
 
   await expect(app.getText(/no special law here, but could not be checked/)).toBeVisible();
+});
+
+test('unpublished laws do not read as "no special law"', async ({ app, page, backend }) => {
+  await insertPlace(backend.context, pond);
+  await app.open();
+
+  await openPlaceByName(page, app, pond.name);
+
+  await expect(app.getText(/A special law may apply here/)).toBeVisible();
 });
 
 test("choosing a year in the chart lists that year's stockings", async ({ app, page, backend }) => {

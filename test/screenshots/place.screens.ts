@@ -31,7 +31,7 @@ test('other place types', async ({ app, page }) => {
   await app.open();
   for (const [screenName, placeName] of Object.entries({
     'place-river': 'West Branch Penobscot River',
-    'place-launch': 'Hallowell Waterfront Launch',
+    'place-launch': 'Jamies Pond Landing',
     'place-wma': 'Jamies Pond Wildlife Management Area',
     'place-bait': 'Copper Minnow Bait & Tackle',
     'place-tagging-station': 'Granite Step Market',

@@ -13,6 +13,7 @@ import { Text } from '../common/Text';
 import { GeneralLawLink } from '../laws/GeneralLawLink';
 import { LawBadges } from '../laws/LawBadges';
 import { LawText } from '../laws/LawText';
+import type { LawStatus } from './usePlaceDetail';
 
 function SpecialLawCard({ section }: { section: LawSection }) {
   const { t } = useTranslation();
@@ -41,12 +42,11 @@ function SpecialLawCard({ section }: { section: LawSection }) {
 interface PlaceLawsProps {
   place: Place;
   specialLaws: LawSection[];
-  /** The phone's copy of the laws could not be revalidated. */
-  isStale: boolean;
+  lawStatus: LawStatus;
 }
 
 /** Every special law in full, then the general law, which applies everywhere. */
-export function PlaceLaws({ place, specialLaws, isStale }: PlaceLawsProps) {
+export function PlaceLaws({ place, specialLaws, lawStatus }: PlaceLawsProps) {
   const { t } = useTranslation();
   const { activity, category } = placeProfiles[place.type];
   const isTextMissing = place.type === 'special_law_water' && specialLaws.length === 0;
@@ -57,7 +57,7 @@ export function PlaceLaws({ place, specialLaws, isStale }: PlaceLawsProps) {
     if (category === 'business' || place.type === 'water_access') {
       return t('placeDetail.laws.statewideRules');
     }
-    return t(isStale ? 'placeDetail.laws.generalAppliesStale' : 'placeDetail.laws.generalApplies');
+    return t(`placeDetail.laws.noneListed.${lawStatus}`);
   }
 
   return (

@@ -28,9 +28,13 @@ export const placeDetail = {
   laws: {
     readSection: 'Read the law section',
     readNamedSection: 'Read the law section: {{title}}',
-    generalApplies: 'No special law is listed here. The general law still applies.',
-    generalAppliesStale:
-      'The general law applies. Your saved copy lists no special law here, but could not be checked for updates.',
+    noneListed: {
+      current: 'No special law is listed here. The general law still applies.',
+      stale:
+        'The general law applies. Your saved copy lists no special law here, but could not be checked for updates.',
+      unpublished:
+        'The agency has not published these laws in the app yet. A special law may apply here, so ask before you go.',
+    },
     statewideRules: 'The rules that apply across the state.',
     onWater: 'Special law on {{name}}',
     nearestWater: 'It is the water nearest to this launch.',

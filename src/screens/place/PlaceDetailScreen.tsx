@@ -19,7 +19,7 @@ import type { RootScreenProps } from '../../navigation/ScreenRegistry';
 export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
   const { t } = useTranslation();
   const { placeId } = route.params;
-  const { state, origin, match, specialLaws } = usePlaceDetail(placeId);
+  const { state, origin, match, specialLaws, lawStatus } = usePlaceDetail(placeId);
   useMarkStockingSeen(placeId);
   // Without its laws a place does not show at all, or it would seem to have no special law.
   if (!state.data || !match || !specialLaws)
@@ -39,7 +39,7 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
       <PlaceActions match={match} destination={destination} specialLaws={specialLaws} />
       <RestrictedWaterNotice place={place} index={index} />
       {isBusiness && <PlaceFacts place={place} />}
-      <PlaceLaws place={place} specialLaws={specialLaws} isStale={state.error !== null} />
+      <PlaceLaws place={place} specialLaws={specialLaws} lawStatus={lawStatus} />
       <StockingSection place={place} />
       {!isBusiness && <PlaceFacts place={place} />}
       {!isBusiness && <DaylightSection position={destination} />}
