@@ -9,14 +9,17 @@ export type HeldLicense = Pick<
   'productId' | 'productCode' | 'kind' | 'activity' | 'validFrom' | 'validTo'
 >;
 
-export interface PurchaseContext {
+interface Holdings<Held> {
+  /** Without revoked licenses. */
+  heldLicenses: readonly Held[];
+  today: CalendarDate;
+}
+
+export interface PurchaseContext extends Holdings<HeldLicense> {
   /** Null for a guest. */
   buyer: Buyer | null;
-  /** Without revoked licenses. */
-  heldLicenses: readonly HeldLicense[];
   /** The products on sale today. */
   catalog: readonly Product[];
-  today: CalendarDate;
 }
 
 export function toHeldLicense(product: Product): HeldLicense {
@@ -33,7 +36,7 @@ function isValidAtFirstUse(license: HeldLicense, product: Product, today: Calend
 /** The code matches too, because a product gets a new id when the agency corrects its dates. */
 export function findHeldLicense<Held extends HeldLicense>(
   product: Product,
-  { heldLicenses, today }: { heldLicenses: readonly Held[]; today: CalendarDate },
+  { heldLicenses, today }: Holdings<Held>,
 ): Held | undefined {
   return heldLicenses.find(
     license =>
@@ -42,6 +45,21 @@ export function findHeldLicense<Held extends HeldLicense>(
         isValidAtFirstUse(license, product, today) &&
         license.validTo >= product.validTo),
   );
+}
+
+/** A held combination that includes `product`, or a held license that `product` would include. */
+export function findOverlappingLicense<Held extends HeldLicense>(
+  product: Product,
+  { heldLicenses, today }: Holdings<Held>,
+): Held | undefined {
+  if (product.kind !== 'license') return undefined;
+  return heldLicenses
+    .filter(license => license.kind === 'license' && license.activity !== product.activity)
+    .filter(license => isValidAtFirstUse(license, product, today))
+    .find(
+      license =>
+        coversActivity(license, product.activity) || coversActivity(product, license.activity),
+    );
 }
 
 /** A permit that names no license accepts any license for its activity. */

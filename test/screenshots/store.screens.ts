@@ -1,8 +1,8 @@
-import { residentLogin, TEST_PASSWORD } from '../../dev/sample/testLogins';
 import { insertAccount } from '../factories/accounts';
 import { insertLicense } from '../factories/store';
 import { test } from '../support/browserTest';
 import { createPurchaseDriver } from '../support/createPurchaseDriver';
+import { logInAsResident } from '../support/logInAsResident';
 import { payWithCard } from '../support/storeSteps';
 import { captureScreen } from './captureScreen';
 
@@ -12,7 +12,7 @@ test('a guest browses', async ({ app, page }) => {
   await app.open();
   await app.openTab('Wallet');
   await captureScreen(page, 'wallet-guest');
-  await app.pressButton('Store');
+  await app.pressButton('License store');
   await captureScreen(page, 'store-guest');
   await app.pressButton(/^Cart/);
   await captureScreen(page, 'store-cart-empty');
@@ -45,8 +45,7 @@ test('a first purchase', async ({ app, page, backend }) => {
 });
 
 test('the resident’s wallet', async ({ app, page, backend }) => {
-  const body = { email: residentLogin.email, password: TEST_PASSWORD };
-  await app.open({ session: (await backend.sendRequest('POST /auth/login', { body })).body });
+  await app.open({ session: await logInAsResident(backend) });
   await app.getText('Active licenses').evaluate(heading => heading.scrollIntoView());
   await captureScreen(page, 'wallet-on-home');
   await app.pressButton('Buy a license');

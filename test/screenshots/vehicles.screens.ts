@@ -1,8 +1,8 @@
-import { residentLogin, TEST_PASSWORD } from '../../dev/sample/testLogins';
 import { insertAccount } from '../factories/accounts';
 import { insertProduct } from '../factories/store';
 import { boatRegistrationProduct, insertVehicle } from '../factories/vehicles';
 import { test } from '../support/browserTest';
+import { logInAsResident } from '../support/logInAsResident';
 import { payWithCard } from '../support/storeSteps';
 import { fillVehicleForm, openVehicles } from '../support/vehicleSteps';
 import { captureScreen } from './captureScreen';
@@ -10,8 +10,7 @@ import { captureScreen } from './captureScreen';
 test.use({ hasSample: true });
 
 test('a renewal', async ({ app, page, backend }) => {
-  const body = { email: residentLogin.email, password: TEST_PASSWORD };
-  await app.open({ session: (await backend.sendRequest('POST /auth/login', { body })).body });
+  await app.open({ session: await logInAsResident(backend) });
   await openVehicles(app);
   await captureScreen(page, 'vehicles');
   await app.pressButton(/^2022 Polaris/);

@@ -48,6 +48,7 @@ export function OrderSummary({ lines }: { lines: SummaryLine[] }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.cardPadding, paddingVertical: 12 },
   heading: { rowGap: 0 },
-  name: { flexShrink: 1 },
+  // The price moves below the name only at large text sizes.
+  name: { flex: 1, minWidth: '65%' },
   total: { backgroundColor: colors.raised },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { getYear } from '../../../domain/dates/calendarDate';
 import type { License } from '../../../domain/licenses/license';
 import { region } from '../../../region/region';
 import { usePersistedValue } from '../../hooks/usePersistedValue';
@@ -33,7 +34,7 @@ export function Credential({ license }: { license: License }) {
     <View style={styles.credential}>
       <ActivityBand product={license}>
         <Text variant="section" maxFontSizeMultiplier={1.5}>
-          {t('wallet.detail.issuer', { regionName: region.name })}
+          {t('wallet.detail.issuer', { regionName: region.name, year: getYear(license.validTo) })}
         </Text>
         <Text variant="title" role="heading">
           {license.productName}
@@ -77,13 +78,7 @@ export function Credential({ license }: { license: License }) {
 }
 
 const styles = StyleSheet.create({
-  credential: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 440,
-    borderRadius: radii.sheet,
-    overflow: 'hidden',
-  },
+  credential: { borderRadius: radii.sheet, overflow: 'hidden' },
   strip: { rowGap: 0, paddingHorizontal: spacing.gutter, paddingVertical: 10 },
   paper: { padding: spacing.gutter, backgroundColor: colors.text },
   quietZone: {

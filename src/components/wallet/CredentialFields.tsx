@@ -36,6 +36,6 @@ export function CredentialFields({ license }: { license: License }) {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
+  field: { flexShrink: 1, minWidth: '47%' },
   label: { letterSpacing: 0.6, textTransform: 'uppercase' },
 });

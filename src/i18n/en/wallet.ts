@@ -1,6 +1,5 @@
 export const wallet = {
   title: 'Wallet',
-  store: 'Store',
   emptyTitle: 'No licenses yet — visit the store',
   emptyMessage: 'What you buy stays on this phone, ready to show with no signal.',
   signInTitle: 'Your licenses, with or without signal',
@@ -19,7 +18,7 @@ export const wallet = {
   noActiveMessage: 'Get one in about a minute',
   detail: {
     titles: { license: 'License', permit: 'Permit', registration: 'Registration' },
-    issuer: 'State of {{regionName}}',
+    issuer: '{{regionName}} · {{year}}',
     qrCode: 'QR code of {{number}}',
     holder: 'Holder',
     dob: 'Date of birth',

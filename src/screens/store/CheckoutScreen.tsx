@@ -7,8 +7,7 @@ import { BuyerSection } from '../../components/store/BuyerSection';
 import { describeValidity } from '../../components/store/describeProduct';
 import { MissingRecordScreen } from '../../components/store/MissingRecordScreen';
 import { OrderSummary } from '../../components/store/OrderSummary';
-import { PayButton } from '../../components/store/PayButton';
-import { PurchaseNotice } from '../../components/store/PurchaseNotice';
+import { PayFooter } from '../../components/store/PayFooter';
 import { usePurchase } from '../../components/store/usePurchase';
 import { usePurchaseContext } from '../../components/store/usePurchaseContext';
 import type { RootScreenProps } from '../../navigation/ScreenRegistry';
@@ -29,15 +28,14 @@ export function CheckoutScreen({ route }: RootScreenProps<'Checkout'>) {
     <Screen
       title={title}
       footer={
-        <PayButton
+        <PayFooter
           purchase={purchase}
           lines={products.map(product => ({ productId: product.id }))}
           total={sumPrices(products)}
-          disabled={violation !== null}
+          violation={violation}
         />
       }
     >
-      <PurchaseNotice purchase={purchase} violation={violation} />
       <Section title={t('store.checkout.order')}>
         <OrderSummary
           lines={products.map(product => ({ ...product, description: describeValidity(product) }))}

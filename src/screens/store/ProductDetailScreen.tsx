@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../domain/format/formatDate';
 import { formatMoney } from '../../../domain/format/formatNumber';
-import { findHeldLicense } from '../../../domain/store/purchaseRules';
+import { findHeldLicense, findOverlappingLicense } from '../../../domain/store/purchaseRules';
 import type { Action } from '../../components/common/Action';
 import { Button } from '../../components/common/Button';
 import { DetailRow } from '../../components/common/DetailRow';
@@ -34,6 +34,7 @@ export function ProductDetailScreen({ navigation, route }: RootScreenProps<'Prod
   }
 
   const licenseId = findHeldLicense(product, context)?.id;
+  const overlappingName = findOverlappingLicense(product, context)?.productName;
   const isInCart = context.cartProducts.includes(product);
   const mainAction: Action = licenseId
     ? {
@@ -67,6 +68,9 @@ export function ProductDetailScreen({ navigation, route }: RootScreenProps<'Prod
         </ActivityBand>
       </View>
       {licenseId ? <Notice tone="positive" message={t('store.product.held')} /> : null}
+      {overlappingName && !licenseId ? (
+        <Notice tone="caution" message={t('store.product.overlap', { name: overlappingName })} />
+      ) : null}
       {product.description ? <Text>{product.description}</Text> : null}
       <RowGroup>
         <DetailRow label={t('store.product.valid')} value={describeValidity(product)} />

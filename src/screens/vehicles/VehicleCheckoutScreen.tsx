@@ -14,8 +14,7 @@ import { describeValidity } from '../../components/store/describeProduct';
 import { Footnote } from '../../components/store/Footnote';
 import { MissingRecordScreen } from '../../components/store/MissingRecordScreen';
 import { OrderSummary } from '../../components/store/OrderSummary';
-import { PayButton } from '../../components/store/PayButton';
-import { PurchaseNotice } from '../../components/store/PurchaseNotice';
+import { PayFooter } from '../../components/store/PayFooter';
 import { usePurchase } from '../../components/store/usePurchase';
 import { usePurchaseContext } from '../../components/store/usePurchaseContext';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
@@ -40,23 +39,21 @@ export function VehicleCheckoutScreen({ route }: RootScreenProps<'VehicleCheckou
   const products = listRegistrationProducts(context, vehicle.type);
   const product = products.find(({ id }) => products.length === 1 || id === chosenProductId);
   const term = product && getNextTerm(vehicle, getTermMonths(product), today);
-  const violation = checkRenewal(vehicle, today);
   const productOptions = products.map(({ id, name, price }) => ({
     value: id,
     label: t('vehicles.checkout.choice', { name, price: formatMoney(price) }),
   }));
-  const payButton = product && (
-    <PayButton
+  const payFooter = product && (
+    <PayFooter
       purchase={purchase}
       lines={[{ productId: product.id, vehicleId }]}
       total={product.price}
-      disabled={violation !== null}
+      violation={checkRenewal(vehicle, today)}
     />
   );
 
   return (
-    <Screen title={title} footer={payButton}>
-      <PurchaseNotice purchase={purchase} violation={violation} />
+    <Screen title={title} footer={payFooter}>
       <VehicleCard vehicle={vehicle} />
       <Section title={t(products.length > 1 ? 'vehicles.checkout.choose' : 'store.checkout.order')}>
         {!productsState.data && <ResourcePlaceholder state={productsState} />}

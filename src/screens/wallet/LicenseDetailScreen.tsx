@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CacheStatus } from '../../components/common/CacheStatus';
 import { Column } from '../../components/common/Column';
 import { Screen } from '../../components/common/Screen';
@@ -21,11 +22,15 @@ export function LicenseDetailScreen({ route }: RootScreenProps<'LicenseDetail'>)
   }
   return (
     <Screen title={title} onRefresh={state.refresh}>
-      <Credential license={license} />
-      <Column gap={8}>
+      <Column gap={12} style={styles.content}>
+        <Credential license={license} />
         <Footnote icon="shield-check-outline" message={t('wallet.detail.wardenHint')} />
         <CacheStatus state={state} />
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { alignSelf: 'center', width: '100%', maxWidth: 440 },
+});

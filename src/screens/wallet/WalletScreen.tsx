@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getLicenseStatus, type License } from '../../../domain/licenses/license';
 import { sortLicenses } from '../../../domain/licenses/sortLicenses';
-import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
 import { ListScreen } from '../../components/common/ListScreen';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { SignInPrompt } from '../../components/common/SignInPrompt';
 import { PendingOrderNotice } from '../../components/store/PendingOrderNotice';
 import { LicenseCard } from '../../components/wallet/LicenseCard';
+import { WalletShortcuts } from '../../components/wallet/WalletShortcuts';
 import { useResource } from '../../hooks/useResource';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
@@ -24,13 +23,11 @@ export function WalletScreen() {
   const state = useResource(useServices().store.licenses);
   const licenses = sortLicenses(state.data ?? [], today);
   const openStore = () => navigation.navigate('Store');
-  const storeButton = (
-    <Button label={t('wallet.store')} icon="plus" variant="link" size="small" onPress={openStore} />
-  );
 
   if (!user) {
     return (
-      <Screen title={t('wallet.title')} tabIcon="wallet-outline" headerAction={storeButton}>
+      <Screen title={t('wallet.title')} tabIcon="wallet-outline">
+        <WalletShortcuts />
         <SignInPrompt
           icon="card-account-details-outline"
           title={t('wallet.signInTitle')}
@@ -55,17 +52,6 @@ export function WalletScreen() {
     <ListScreen
       title={t('wallet.title')}
       tabIcon="wallet-outline"
-      headerAction={
-        <>
-          {storeButton}
-          <IconButton
-            icon="receipt-text-outline"
-            color="heading"
-            label={t('store.order.listTitle')}
-            onPress={() => navigation.navigate('Orders')}
-          />
-        </>
-      }
       state={state}
       items={licenses}
       getKey={license => license.id}
@@ -79,6 +65,7 @@ export function WalletScreen() {
         />
       }
     >
+      <WalletShortcuts />
       <PendingOrderNotice />
     </ListScreen>
   );
