@@ -70,6 +70,8 @@ export interface MapState {
   userFix: UserFix | null;
   ring: MapRing | null;
   insets: MapInsets;
+  /** The size of the app's buttons in the top right corner inside the insets. Labels avoid them. */
+  controlSize: { width: number; height: number } | null;
   isInteractive: boolean;
 }
 

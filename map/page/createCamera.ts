@@ -93,7 +93,7 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
     setInsets(nextInsets: MapInsets): void {
       insets = nextInsets;
       const isAppMoving = !isUserInControl && isMoving;
-      if (target.type === 'fit' || isTargetPending || isAppMoving) return applyTarget(false);
+      if (target.type === 'fit' || isTargetPending || isAppMoving) return move(target);
       holdCurrentView();
       reportView();
     },

@@ -11,7 +11,7 @@ import { createLabelLayer } from './labels/createLabelLayer';
 import { createPinLayer } from './pins/createPinLayer';
 import { createPondLayer } from './pins/createPondLayer';
 import { createShapeLayer } from './pins/createShapeLayer';
-import { enforceFrameBudget, waitForFrameBudget } from './frameBudget';
+import { setFrameBudgetEnforced, waitForFrameBudget } from './frameBudget';
 
 const PAN_REDRAW_INTERVAL_MS = 250;
 
@@ -48,7 +48,7 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
   function updateBusyState(): void {
     const isBusy = hasPendingDraw || baseLayer.isLoading();
     container.setAttribute('aria-busy', String(isBusy));
-    if (!isBusy) enforceFrameBudget();
+    if (!isBusy) setFrameBudgetEnforced(true);
   }
 
   /** Draws all that lies over the tiles. Labels come last, because they avoid everything else. */
@@ -73,7 +73,13 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
     if (!isCurrent()) return;
     await Promise.all([
       pondLayer.draw(symbols, tiles),
-      labelLayer.draw({ tiles, symbols, obstacles, insets: state.insets }),
+      labelLayer.draw({
+        tiles,
+        symbols,
+        obstacles,
+        insets: state.insets,
+        controlSize: state.controlSize,
+      }),
     ]);
     if (isCurrent()) hasPendingDraw = false;
     updateBusyState();
@@ -98,6 +104,8 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
   container.style.setProperty('--freshness-color', settings.freshnessColor);
   container.style.setProperty('--special-law-color', settings.appearance.special_law_water.color);
   baseLayer.on('loading load', updateBusyState);
+  // A jump without animation discards every tile, and has no gesture to keep smooth.
+  map.on('viewreset', () => setFrameBudgetEnforced(false));
   map.on('moveend', requestDraw);
   map.on('move', L.Util.throttle(requestDraw, PAN_REDRAW_INTERVAL_MS, undefined));
   map.on('click', ({ latlng: { lat, lng } }) =>

@@ -6,9 +6,9 @@ let nextFrame: Promise<void> | undefined;
 let lastTurn = Promise.resolve();
 let isBudgetEnforced = false;
 
-/** The first draw runs at full speed, since there is no gesture yet to keep smooth. */
-export function enforceFrameBudget(): void {
-  isBudgetEnforced = true;
+/** Without the budget, drawing runs at full speed. */
+export function setFrameBudgetEnforced(isEnforced: boolean): void {
+  isBudgetEnforced = isEnforced;
 }
 
 export function exhaustFrameBudget(): void {

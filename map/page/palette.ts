@@ -2,6 +2,7 @@
 export const palette = {
   woodland: '#d9e5c3',
   treeSymbol: '#c2d5a6',
+  clearing: '#e7ecd1',
   settlement: '#f3f1dc',
   builtUp: '#efdfc4',
   publicLand: '#bfd9a4',

@@ -30,7 +30,13 @@ function createMapDriver(page: Page) {
     await page.addInitScript('window.ReactNativeWebView = { postMessage: window.postToHost }');
     await page.goto(pathToFileURL('out/assets/map/index.html').href);
     await expect.poll(() => getMessages('ready')).toHaveLength(1);
-    const defaults = { pins: [], selectedPinId: null, userFix: null, ring: null };
+    const defaults = {
+      pins: [],
+      selectedPinId: null,
+      userFix: null,
+      ring: null,
+      controlSize: null,
+    };
     await sendMessage({
       type: 'initialize',
       settings: createMapSettings(),

@@ -10,12 +10,16 @@ import { tileView } from './tileView';
 /** Features this far outside a tile, in data tile pixels, can still paint into it. */
 const PAINT_MARGIN_PIXELS = 16;
 
-async function paintTile(canvas: HTMLCanvasElement, coordinates: L.Coords): Promise<void> {
+async function paintTile(
+  canvas: HTMLCanvasElement,
+  coordinates: L.Coords,
+  pixelRatio: number,
+): Promise<void> {
   const tile = await tileView.getDisplayTile(coordinates);
   await waitForFrameBudget();
   if (!canvas.isConnected) return;
 
-  canvas.width = canvas.height = Math.round(DISPLAY_TILE_SIZE * devicePixelRatio);
+  canvas.width = canvas.height = Math.round(DISPLAY_TILE_SIZE * pixelRatio);
   const context = canvas.getContext('2d', { alpha: false });
   if (!context) return;
   context.scale(canvas.width / DISPLAY_TILE_SIZE, canvas.width / DISPLAY_TILE_SIZE);
@@ -48,8 +52,13 @@ export class BaseLayer extends L.GridLayer {
 
   protected override createTile(coordinates: L.Coords, done: L.DoneCallback): HTMLElement {
     const canvas = document.createElement('canvas');
+    // Leaflet stretches tiles at a fractional zoom, which would blur them on a low-density screen.
+    const pixelRatio = Math.max(
+      devicePixelRatio,
+      Math.min(Math.SQRT2, 2 ** (this._map.getZoom() - coordinates.z)),
+    );
     // Leaflet looks a finished tile up by coordinates, so a removed tile must not report.
-    void paintTile(canvas, coordinates).finally(
+    void paintTile(canvas, coordinates, pixelRatio).finally(
       () => canvas.isConnected && done(undefined, canvas),
     );
     return canvas;

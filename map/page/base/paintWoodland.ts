@@ -11,7 +11,8 @@ import { palette } from '../palette';
 const GLOW_REFERENCE_ZOOM = MAX_DATA_ZOOM + DATA_ZOOM_OFFSET;
 /** Radii are in pixels at `GLOW_REFERENCE_ZOOM`, and grow with the square root of the population. */
 const glowStyles = [
-  { color: palette.settlement, baseRadius: 42, growth: 0.6, minPopulation: 0 },
+  { color: palette.clearing, baseRadius: 72, growth: 0, minPopulation: 0 },
+  { color: palette.settlement, baseRadius: 42, growth: 0.6, minPopulation: 2000 },
   { color: palette.builtUp, baseRadius: 0, growth: 0.36, minPopulation: 4000 },
 ];
 /** Smaller glows read as blemishes. */

@@ -1,5 +1,5 @@
 import * as L from 'leaflet';
-import type { MapInsets } from '../../protocol';
+import type { MapInsets, MapState } from '../../protocol';
 import { labelKinds, type LabelProperties } from '../../tileFormat';
 import type { VisibleTile } from '../base/tileView';
 import type { Box } from '../box';
@@ -15,11 +15,10 @@ const PIN_NAME_MIN_ZOOM = 9.25;
 const DOT_SIZE_PIXELS = 8;
 const LABEL_PANE = 'labels';
 
-interface LabelScene {
+interface LabelScene extends Pick<MapState, 'insets' | 'controlSize'> {
   tiles: VisibleTile[];
   symbols: PinSymbol[];
   obstacles: Box[];
-  insets: MapInsets;
 }
 
 /** In order of precedence. */
@@ -96,8 +95,16 @@ export function createLabelLayer(map: L.Map) {
     return { x, y: y + (top - bottom) / 2, width: size.x - 4, height: size.y - top - bottom };
   }
 
+  function getControlBoxes({ insets, controlSize }: LabelScene): Box[] {
+    if (!controlSize) return [];
+    const corner = map.getPixelBounds().getTopRight();
+    const x = corner.x - insets.right - controlSize.width / 2;
+    return [{ x, y: corner.y + insets.top + controlSize.height / 2, ...controlSize }];
+  }
+
   return {
-    draw({ tiles, symbols, obstacles, insets }: LabelScene): Promise<void> {
+    draw(scene: LabelScene): Promise<void> {
+      const { tiles, symbols, obstacles, insets } = scene;
       const zoom = map.getZoom();
       const tileCandidates = listTileCandidates(tiles, zoom);
       const namedSymbols = zoom >= PIN_NAME_MIN_ZOOM ? symbols : [];
@@ -108,7 +115,7 @@ export function createLabelLayer(map: L.Map) {
         ...tileCandidates.filter(({ styleName }) => styleName !== 'city'),
       ];
       const labels = placeLabels(candidates, {
-        obstacles: [...obstacles, ...symbols.map(symbol => symbol.box)],
+        obstacles: [...obstacles, ...getControlBoxes(scene), ...symbols.map(symbol => symbol.box)],
         view: getViewBox(insets),
         previousOffsets,
         measureLabel,

@@ -1,6 +1,6 @@
 import * as L from 'leaflet';
 import { linear } from 'protomaps-leaflet';
-import type { MapPin, MapSettings, MapState, MapView } from '../../protocol';
+import type { MapPin, MapSettings, MapState, MapView, UserFix } from '../../protocol';
 import { MAX_ZOOM } from '../../tileFormat';
 import type { Box } from '../box';
 import { createKeyedLayers } from '../createKeyedLayers';
@@ -18,6 +18,7 @@ const getClusterRadiusPixels = linear([
   [8.5, 56],
   [9.5, 36],
 ]);
+const USER_DOT_CLEARANCE_PIXELS = 24;
 /** Pressing a cluster zooms until its members span about this much. */
 const EXPANDED_SPAN_PIXELS = 160;
 
@@ -71,13 +72,28 @@ export function createPinLayer(map: L.Map, settings: MapSettings, handlers: PinL
       }));
   }
 
+  /** Moves a cluster just far enough that the user's dot does not hide its count. */
+  function avoidUserDot(cluster: PinCluster, userFix: UserFix | null): L.LatLng {
+    const offset = userFix && map.project(cluster).subtract(map.project(userFix));
+    if (!offset || offset.distanceTo([0, 0]) >= USER_DOT_CLEARANCE_PIXELS) return L.latLng(cluster);
+    const angle = Math.atan2(offset.y, offset.x);
+    const shift = L.point(Math.cos(angle), Math.sin(angle)).multiplyBy(USER_DOT_CLEARANCE_PIXELS);
+    return map.unproject(map.project(userFix).add(shift));
+  }
+
+  function placeItem(
+    item: PinItem,
+    userFix: UserFix | null,
+  ): Pick<PinPlacement, 'item' | 'position'>[] {
+    if ('id' in item) return [{ item, position: L.latLng(item) }];
+    // No zoom separates pins at the same position, so the highest zoom fans clusters out.
+    if (map.getZoom() >= MAX_ZOOM) return fanOutCluster(item);
+    return [{ item, position: avoidUserDot(item, userFix) }];
+  }
+
   return {
-    layOutSymbols({ pins, selectedPinId }: MapState): PinSymbol[] {
-      // No zoom separates pins at the same position, so the highest zoom fans clusters out.
-      const isMaxZoom = map.getZoom() >= MAX_ZOOM;
-      const placements = findItems(pins).flatMap(item =>
-        isMaxZoom && 'members' in item ? fanOutCluster(item) : [{ item, position: L.latLng(item) }],
-      );
+    layOutSymbols({ pins, selectedPinId, userFix }: MapState): PinSymbol[] {
+      const placements = findItems(pins).flatMap(item => placeItem(item, userFix));
       const selectedPin = selectedPinId && pins.find(pin => pin.id === selectedPinId);
       // The selected pin shows even while it is a member of a cluster.
       if (selectedPin && !placements.some(({ item }) => item === selectedPin)) {

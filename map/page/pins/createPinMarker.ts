@@ -9,7 +9,7 @@ const SELECTED_Z_INDEX_OFFSET = 10_000;
 export interface PinPlacement {
   key: string;
   item: PinItem;
-  /** Differs from the item's own position when its cluster is fanned out. */
+  /** Differs from the item's own position when the symbol has been moved aside. */
   position: L.LatLng;
   isSelected: boolean;
 }
@@ -27,7 +27,7 @@ export function createPinMarker(
     autoPanOnFocus: false,
     zIndexOffset: isSelected ? SELECTED_Z_INDEX_OFFSET : 0,
   }).on('click', onPress);
-  if (position.equals(item)) return marker;
+  if ('members' in item || position.equals(item)) return marker;
 
   const leaderStyle = { color: palette.leaderLine, weight: 1.5, interactive: false };
   return L.layerGroup([

@@ -14,7 +14,9 @@ export function FreshnessKey() {
       {freshnessLevels.map(freshness => (
         <Row key={freshness} gap={4}>
           <FreshnessSymbol freshness={freshness} />
-          <Text variant="badge">{t(`mapCanvas.key.${freshness}`)}</Text>
+          <Text variant="badge" maxFontSizeMultiplier={1.2}>
+            {t(`mapCanvas.key.${freshness}`)}
+          </Text>
         </Row>
       ))}
     </Row>

@@ -46,6 +46,7 @@ export function MapCanvas({
   ring = null,
   frame = null,
   insets: partialInsets,
+  controlSize = null,
   isInteractive = true,
   accessibilityLabel,
   style,
@@ -59,7 +60,7 @@ export function MapCanvas({
   const { hostKey, hasFailed, recordCrash, restartHost } = useHostRecovery();
   const bounds = useShallow((value: BoundingBox | null) => value)(frame);
   const insets = { top: 0, right: 0, bottom: 0, left: 0, ...partialInsets };
-  const state = { pins, selectedPinId, userFix, ring, insets, isInteractive };
+  const state = { pins, selectedPinId, userFix, ring, insets, controlSize, isInteractive };
   const [channel] = useState(() =>
     createMapChannel({
       settings: createMapSettings(),

@@ -28,7 +28,11 @@ interface PositionPickerProps {
 }
 
 const INITIAL_RADIUS_KM = 4;
-const TOWN_ZOOM = 12;
+const TOWN_ZOOM = 11;
+const zoomButtonsSize = {
+  width: spacing.mapInset + sizes.largeTouchTarget,
+  height: 2 * (spacing.mapInset + sizes.largeTouchTarget),
+};
 
 function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionPickerProps) {
   const { t } = useTranslation();
@@ -57,7 +61,13 @@ function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionP
       ]}
     >
       <Row style={styles.header}>
-        <Text variant="heading" color="heading" role="heading" style={styles.title}>
+        <Text
+          variant="heading"
+          color="heading"
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.large} />
@@ -67,6 +77,7 @@ function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionP
           <MapCanvas
             ref={mapRef}
             frame={frame}
+            controlSize={zoomButtonsSize}
             accessibilityLabel={t('mapCanvas.picker.mapLabel')}
             onMapPress={movePin}
             onViewChange={({ center, isUserMove }) => isUserMove && setPosition(center)}
