@@ -1,9 +1,9 @@
 import type { ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { mergeConfig, type Connect, type InlineConfig } from 'vite';
 import type { Mail } from '../../backend/mail/enqueueMail';
+import { resolveProjectPath } from '../../map/build/resolveProjectPath';
 import { faultSchema, type Fault } from './fault';
 import { LOOPBACK } from './listenOnLoopback';
 import type { Backend } from './startBackend';
@@ -13,10 +13,6 @@ export interface PreviewStatus {
   hasSample: boolean;
   fault: Fault | null;
   mail: Mail[];
-}
-
-function resolveProjectPath(path: string): string {
-  return fileURLToPath(new URL(`../../${path}`, import.meta.url));
 }
 
 // The `.web.*` extensions select the web builds of libraries. The project has no such files.

@@ -19,6 +19,9 @@ async function applyFormat(page: Page, { width, height, textScale }) {
   await page.setViewportSize({ width, height });
   await page.evaluate(value => window.preview.deviceSettings.setState(value), { textScale });
   await page.waitForTimeout(SETTLE_MS);
+  for (const frame of page.frames()) {
+    await frame.locator('#map[aria-busy="true"]').waitFor({ state: 'hidden' });
+  }
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, floatingShadow, radii } from '../../theme';
+import { colors, floatingShadow, radii, sizes } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { inputStyles } from './inputStyles';
@@ -17,12 +17,16 @@ interface SearchBoxProps extends TextInputProps {
   onChangeText(text: string): void;
   /** Glass with a shadow, for use over the map. */
   isFloating?: boolean;
+  isLarge?: boolean;
 }
 
-export function SearchBox({ label, isFloating, ...inputProps }: SearchBoxProps) {
+export function SearchBox({ label, isFloating, isLarge, ...inputProps }: SearchBoxProps) {
   const { t } = useTranslation();
   return (
-    <Row gap={0} style={[inputStyles.box, styles.box, isFloating && styles.floating]}>
+    <Row
+      gap={0}
+      style={[inputStyles.box, styles.box, isFloating && styles.floating, isLarge && styles.large]}
+    >
       <Icon name="magnify" color="hint" />
       <TextInput
         role="searchbox"
@@ -53,5 +57,6 @@ export function SearchBox({ label, isFloating, ...inputProps }: SearchBoxProps) 
 
 const styles = StyleSheet.create({
   box: { paddingLeft: 12 },
+  large: { minHeight: sizes.largeTouchTarget },
   floating: { borderRadius: radii.panel, backgroundColor: colors.glass, ...floatingShadow },
 });

@@ -32,7 +32,12 @@ export function TownSearch({ onSelect, children }: TownSearchProps) {
   return (
     <>
       <View style={styles.searchBox}>
-        <SearchBox label={t('mapCanvas.picker.searchTown')} value={query} onChangeText={setQuery} />
+        <SearchBox
+          isLarge
+          label={t('mapCanvas.picker.searchTown')}
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <Column fills>
         <Column gap={0} fills style={isSearching && styles.hidden}>
