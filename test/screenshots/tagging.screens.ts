@@ -1,24 +1,19 @@
-import { residentLogin, nonresidentLogin, TEST_PASSWORD } from '../../dev/sample/testLogins';
+import { insertAccount } from '../factories/accounts';
 import { expect, test } from '../support/browserTest';
 import { chooseBird, openMyHarvests, submitTag } from '../support/fieldFlows';
+import { logInAsResident } from '../support/logInAsResident';
 import { captureScreen } from './captureScreen';
 
 test.use({ hasSample: true });
 
-async function logIn(backend, { email }) {
-  const body = { email, password: TEST_PASSWORD };
-  return (await backend.sendRequest('POST /auth/login', { body })).body;
-}
-
 test('tagging without signal', async ({ app, backend, page }) => {
-  await app.open({ session: await logIn(backend, residentLogin) });
+  await app.open({ session: await logInAsResident(backend) });
   await app.pressButton(/^Tag a turkey/);
   await chooseBird(page, 'Tom');
   await captureScreen(page, 'tagging-form');
   await app.pressButton('Increase weight in pounds');
   await app.goOffline();
   await app.pressButton('Review tag');
-  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'tagging-review');
   await app.pressButton('Submit tag');
   await expect(app.getText('Queued, not confirmed yet')).toBeVisible();
@@ -32,7 +27,7 @@ test('tagging without signal', async ({ app, backend, page }) => {
 });
 
 test('tagging errors', async ({ app, backend, page }) => {
-  await app.open({ session: await logIn(backend, residentLogin), location: 'denied' });
+  await app.open({ session: await logInAsResident(backend), location: 'denied' });
   await app.pressButton(/^Tag a turkey/);
   await page.getByRole('textbox', { name: 'Weight in pounds' }).fill('210');
   await app.pressButton('Review tag');
@@ -56,7 +51,7 @@ test('tagging errors', async ({ app, backend, page }) => {
 });
 
 test('tagging without a permit', async ({ app, backend, page }) => {
-  await app.open({ session: await logIn(backend, nonresidentLogin) });
+  await app.open({ session: await insertAccount(backend.context) });
   await openMyHarvests(app);
   await captureScreen(page, 'tagging-harvests-empty');
   await app.pressButton('Tag a turkey');

@@ -60,7 +60,7 @@ async function launchProcess(device: Device) {
   const field = createFieldServices(core, { licenses });
   lifetime.signal.addEventListener('abort', await core.start());
   lifetime.signal.addEventListener('abort', field.start());
-  core.triggerSync();
+  void core.triggerSync();
   return { session: core.session, licenses, field, kill: () => lifetime.abort() };
 }
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './createAppDriver';
 
 /** From Home to the tag's own screen. */
@@ -16,7 +16,7 @@ export async function chooseBird(page: Page, birdName: string) {
 export async function dropPinOnTown(app: AppDriver, page: Page, townName: string) {
   await app.pressButton('Drop a pin');
   await page.getByRole('searchbox', { name: 'Jump to a town' }).fill(townName);
-  await page.getByRole('dialog').getByRole('button', { name: townName }).first().click();
+  await page.getByRole('button', { name: townName }).first().click();
   await app.pressButton('Use this spot');
 }
 
@@ -38,7 +38,7 @@ export async function openMyObservations(app: AppDriver) {
 export async function chooseSpecies(app: AppDriver, page: Page, query: string, name: RegExp) {
   await app.pressButton(/^Species:/);
   await page.getByRole('searchbox', { name: 'Common or scientific name' }).fill(query);
-  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await page.getByRole('button', { name }).click();
 }
 
 export async function choosePhotos(app: AppDriver, page: Page, images: Buffer[]) {
@@ -50,4 +50,12 @@ export async function choosePhotos(app: AppDriver, page: Page, images: Buffer[])
     buffer,
   }));
   await (await fileChooser).setFiles(files);
+}
+
+/** Each return to the foreground is one retry. The backoff timer may supply some of them. */
+export async function exhaustRetries(app: AppDriver, page: Page) {
+  await expect(async () => {
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    expect(await app.getText(/^Failed$/).count()).toBe(1);
+  }).toPass({ intervals: [100] });
 }

@@ -235,3 +235,27 @@ test('joining a project saves the species for use offline', async ({ phone }) =>
   await phone.field.taxa.cache.waitUntilLoaded();
   expect(phone.field.taxa.getData()).toHaveLength(3);
 });
+
+test('a user who signs in between two requests sends nothing of the previous user', async ({
+  backend,
+  phone,
+}) => {
+  const otherAccount = await insertAccount(backend.context);
+  const { getUploadPart } = phone.device.photos;
+  phone.device.photos.getUploadPart = async fileName => {
+    await phone.session.signIn(otherAccount);
+    return getUploadPart(fileName);
+  };
+  await phone.submitObservation({ photoCount: 1 });
+  await phone.waitUntilIdle();
+  expect(await listPhotoRows(backend)).toEqual([]);
+});
+
+test('the outbox takes no more than 300 observations', async ({ phone }) => {
+  phone.setOnline(false);
+  await phone.submitObservation();
+  await phone.field.outbox.store.update(([item]) => Array(300).fill(item));
+  expect((await phone.submitObservation()).violations).toMatchObject([
+    { code: 'observation_outbox_full' },
+  ]);
+});

@@ -1,0 +1,269 @@
+import { hash as hashPassword } from '@node-rs/argon2';
+import { listTags } from '../../backend/modules/tags/queries';
+import { createTag } from '../../backend/modules/tags/service';
+import { TEST_PASSWORD } from '../../dev/sample/testLogins';
+import { insertAccount } from '../factories/accounts';
+import { AUGUSTA, insertPlace, offsetNorth } from '../factories/places';
+import { insertLicense } from '../factories/store';
+import { buildTag, CONWAY_NEW_HAMPSHIRE, HUNT_MORNING, springPermit } from '../factories/tags';
+import { expect, test } from '../support/browserTest';
+import { chooseBird, dropPinOnTown, openMyHarvests, submitTag } from '../support/fieldFlows';
+
+const TRUCK = offsetNorth(AUGUSTA, 30);
+
+test.use({ timezoneId: 'Asia/Tokyo' });
+
+async function openAsHunter(
+  app,
+  backend,
+  { permit: permitOverrides = {}, time = HUNT_MORNING, ...device } = {},
+) {
+  backend.setTime(time);
+  const account = await insertAccount(backend.context);
+  const permit = await insertLicense(backend.context, account, {
+    ...springPermit,
+    ...permitOverrides,
+  });
+  await app.open({ session: account, time, ...device });
+  await expect(app.getText(/^Tag a turkey$/)).toBeVisible();
+  return { account, permit };
+}
+
+async function reviewAndSubmit(app) {
+  await app.pressButton('Review tag');
+  await app.pressButton('Submit tag');
+  await expect(app.getText(/^Tag confirmed$/)).toBeVisible();
+}
+
+test('acceptance 8: a second tag on a one-bird permit gets a limit message', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { account } = await openAsHunter(app, backend, { permit: { harvestLimit: 1 } });
+  await submitTag(app, page);
+  await expect(app.getText(/^Tag confirmed$/)).toBeVisible();
+  await app.pressButton('Back');
+
+  await app.pressButton(/^Tag a turkey No tags left/);
+  await chooseBird(page, 'Jake');
+  await app.pressButton('Review tag');
+  await expect(app.getText('Please check: Permit')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(
+    'You have reached this permit’s 1-bird limit.',
+  );
+  await expect(page.getByRole('button', { name: 'Submit tag' })).toBeHidden();
+  expect(await listTags(backend.db, account)).toHaveLength(1);
+});
+
+test('acceptance 9: an offline tag is queued, then confirmed with a number', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { account } = await openAsHunter(app, backend);
+  await app.goOffline();
+  await submitTag(app, page);
+  await expect(app.getText('Queued, not confirmed yet')).toBeVisible();
+  expect(await listTags(backend.db, account)).toEqual([]);
+
+  await app.goOnline();
+  await expect(app.getText(/^Tag confirmed$/)).toBeVisible();
+  const [{ confirmation }] = await listTags(backend.db, account);
+  await expect(page.getByText(confirmation, { exact: true })).toBeVisible();
+});
+
+test('the field receipt shows offline after a restart, with the nearest station', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await insertPlace(backend.context);
+  await insertPlace(backend.context, { type: 'tagging_station', name: 'Far Store', ...TRUCK });
+  await insertPlace(backend.context, { type: 'tagging_station', name: 'Corner Store' });
+  const { permit } = await openAsHunter(app, backend);
+  await expect(app.getText('Test Pond')).toBeVisible();
+  await app.goOffline();
+  await submitTag(app, page);
+  await expect(app.getText('Queued, not confirmed yet')).toBeVisible();
+
+  await app.restart();
+  await openMyHarvests(app);
+  await app.pressButton(/^Tom.*Queued/);
+  const expectedTexts = [
+    'not a confirmation',
+    permit.holderName,
+    permit.number,
+    'May 4, 2027',
+    'Near Augusta',
+    'Corner Store',
+  ];
+  for (const text of expectedTexts) await expect(app.getText(text)).toBeVisible();
+});
+
+test('pressing Submit twice tags one bird', async ({ app, backend, page }) => {
+  const { account } = await openAsHunter(app, backend);
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Hen');
+  await app.pressButton('Review tag');
+  await page.getByRole('button', { name: 'Submit tag' }).evaluate(button => {
+    button.click();
+    button.click();
+  });
+  await expect(app.getText(/^Tag confirmed$/)).toBeVisible();
+  await app.pressButton('Back');
+  await expect(page.getByRole('button', { name: /^Tag a turkey 1 tag left/ })).toBeVisible();
+  expect(await listTags(backend.db, account)).toHaveLength(1);
+});
+
+test('with an expired sign-in, a tag waits and is sent after signing in', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await openAsHunter(app, backend);
+  const passwordHash = await hashPassword(TEST_PASSWORD);
+  await backend.db.updateTable('users').set({ passwordHash }).execute();
+  await backend.db.deleteFrom('sessions').execute();
+  await app.restart();
+  await app.pressButton('Not now');
+  await submitTag(app, page);
+
+  await app.pressButton('Sign in to send');
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await app.pressButton('Sign in');
+  await expect(app.getText(/^Tag confirmed$/)).toBeVisible();
+});
+
+test('Send now works while the phone wrongly reports offline', async ({ app, backend, page }) => {
+  const { account } = await openAsHunter(app, backend);
+  await app.goOffline();
+  await submitTag(app, page);
+  await expect(app.getText('Queued, not confirmed yet')).toBeVisible();
+  await app.pressButton('Back');
+  await app.setDevice({ isOffline: false, misreportsOffline: true });
+
+  await app.pressButton('Send now');
+  await expect(app.getText('1 turkey tag is waiting to send')).toBeHidden();
+  expect(await listTags(backend.db, account)).toHaveLength(1);
+});
+
+test('a tag that lost to another phone shows why, and moves to another permit', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { account, permit } = await openAsHunter(app, backend, { permit: { harvestLimit: 1 } });
+  await app.goOffline();
+  await submitTag(app, page);
+  await createTag(backend.context, account, buildTag({ licenseId: permit.id }));
+  await insertLicense(backend.context, account, { ...springPermit, productName: 'Second Permit' });
+  await app.goOnline();
+  await expect(app.getText('You have reached this permit’s 1-bird limit.')).toBeVisible();
+
+  await app.pressButton('Correct and send again');
+  await page.getByRole('radio', { name: 'Second Permit' }).click();
+  await reviewAndSubmit(app);
+  await app.pressButton('My harvests');
+  await expect(page.getByRole('button', { name: /^Tom/ })).toHaveText([/Confirmed/, /Confirmed/]);
+});
+
+test('a draft made in the woods keeps its place and time at the truck', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { account } = await openAsHunter(app, backend);
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Jake');
+  await app.pressButton('Back');
+
+  await app.setDevice({ position: TRUCK });
+  await app.setTime('2027-05-04T13:00:00Z');
+  await app.restart();
+  await app.pressButton(/^Tag a turkey/);
+  await reviewAndSubmit(app);
+  expect(await listTags(backend.db, account)).toMatchObject([
+    { ...AUGUSTA, sexAge: 'juvenile_male', takenAt: expect.stringContaining('2027-05-04T10:0') },
+  ]);
+});
+
+test('a draft that had no fix does not take the truck’s position', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await openAsHunter(app, backend, { location: 'searching' });
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Tom');
+  await app.pressButton('Back');
+
+  await app.setDevice({ location: 'granted', position: TRUCK });
+  await app.pressButton(/^Tag a turkey/);
+  await app.pressButton('Review tag');
+  await expect(page.getByRole('alert')).toContainText('drop a pin where you took the bird');
+});
+
+test('a glance at the form leaves no draft', async ({ app, backend, page }) => {
+  await openAsHunter(app, backend);
+  await app.pressButton(/^Tag a turkey/);
+  await expect(app.getText('GPS, accurate to 8 m')).toBeVisible();
+  await app.pressButton('Back');
+  await app.setTime('2027-05-06T10:00:00Z');
+  await app.pressButton(/^Tag a turkey/);
+  await expect(page.getByRole('button', { name: 'Date: May 6, 2027' })).toBeVisible();
+});
+
+for (const [quality, device, message] of [
+  ['stale', { fixAgeMs: 3_600_000 }, 'GPS gave an old position. Drop a pin'],
+  ['approximate', { accuracyMeters: 2000 }, 'GPS gave only a rough position. Drop a pin'],
+]) {
+  test(`a fix that is ${quality} asks for a pin`, async ({ app, backend }) => {
+    await openAsHunter(app, backend, device);
+    await app.pressButton(/^Tag a turkey/);
+    await expect(app.getText(message)).toBeVisible();
+    await expect(app.getText('No place yet')).toBeVisible();
+  });
+}
+
+test('a place outside the state is refused offline until a pin replaces it', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await openAsHunter(app, backend, { position: CONWAY_NEW_HAMPSHIRE });
+  await app.goOffline();
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Tom');
+  await app.pressButton('Review tag');
+  await expect(page.getByRole('alert')).toContainText('This place is outside Maine.');
+
+  await dropPinOnTown(app, page, 'Vinalhaven');
+  await app.pressButton('Review tag');
+  await expect(page.getByLabel('Is this right?')).toContainText('Near Vinalhaven');
+});
+
+test('a time picked on the day clocks go back is Maine’s time', async ({ app, backend, page }) => {
+  const permit = { validFrom: '2027-11-07', validTo: '2027-11-08' };
+  const { account } = await openAsHunter(app, backend, { permit, time: '2027-11-08T15:00:00Z' });
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Hen');
+  for (const [label, value] of Object.entries({ Date: '2027-11-07', Time: '00:07' })) {
+    await app.pressButton(new RegExp(`^${label}:`));
+    await page.getByRole('textbox', { name: label }).fill(value);
+    await app.pressButton('Done');
+  }
+  await reviewAndSubmit(app);
+  await expect(app.getText('Nov 7, 2027, 12:07 AM')).toBeVisible();
+  expect(await listTags(backend.db, account)).toMatchObject([
+    { takenAt: '2027-11-07T04:07:00.000Z' },
+  ]);
+});
+
+test('without a permit, tagging leads to the store', async ({ app, backend, page }) => {
+  await app.open({ session: await insertAccount(backend.context) });
+  await openMyHarvests(app);
+  await app.pressButton('Tag a turkey');
+  await app.pressButton('Visit the store');
+  await expect(page.getByRole('heading', { name: /store/i }).first()).toBeVisible();
+});
