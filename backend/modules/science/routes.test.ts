@@ -14,6 +14,11 @@ test('GET /taxa lists the species by name', async ({ backend }) => {
   expect((await backend.sendRequest('GET /taxa')).body).toEqual([loon, heron, moose]);
 });
 
+test('GET /taxa answers 304 while the list is unchanged', async ({ backend }) => {
+  const headers = { 'if-none-match': (await backend.sendRequest('GET /taxa')).headers.etag };
+  expect((await backend.sendRequest('GET /taxa', { headers })).status).toBe(304);
+});
+
 test('joining twice gives one membership', async ({ backend }) => {
   const { token } = await insertAccount(backend.context);
   const { id } = await insertProject(backend.context);

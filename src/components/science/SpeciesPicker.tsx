@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getTaxonName, type Taxon } from '../../../domain/science/taxon';
+import { useIsScreenCovered } from '../../hooks/useIsScreenCovered';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { ResourceState } from '../../hooks/useResource';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -35,6 +36,7 @@ export function SpeciesPicker({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isScreenCovered = useIsScreenCovered();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => searchTaxa(deferredQuery), [searchTaxa, deferredQuery]);
@@ -58,6 +60,7 @@ export function SpeciesPicker({
   );
   return (
     <Modal
+      visible={!isScreenCovered}
       aria-label={t('science.species.choose')}
       animationType={isMotionReduced ? 'none' : 'slide'}
       statusBarTranslucent

@@ -3,7 +3,7 @@ import type { IconName } from '../common/Icon';
 
 const iconsByTopic: [RegExp, IconName][] = [
   [/\bturkeys?\b/i, 'turkey'],
-  [/\b(loon|duck|waterfowl|heron)s?\b/i, 'duck'],
+  [/\b(loon|duck|waterfowl|heron)s?\b/i, 'feather'],
   [/\bowls?\b/i, 'owl'],
   [/birds?\b/i, 'bird'],
   [/\bbats?\b/i, 'bat'],

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { scienceRoutes } from '../../../domain/science/routes';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
+import { ApiError } from '../../services/api/ApiError';
 import type { ApiClient } from '../../services/api/createApiClient';
 import type { PhotoReference } from '../../services/field/science/observationRecord';
 
@@ -10,7 +11,8 @@ const PHOTO_DOWNLOAD_TIMEOUT_MS = 60_000;
 /** A data URI keeps a private photo out of the image loader's disk cache. */
 async function downloadPhoto(api: ApiClient, id: string): Promise<string> {
   const options = { responseType: 'blob', timeoutMs: PHOTO_DOWNLOAD_TIMEOUT_MS } as const;
-  const { data } = await api.send(scienceRoutes.getPhoto, { params: { id } }, options);
+  const { data, headers } = await api.send(scienceRoutes.getPhoto, { params: { id } }, options);
+  if (headers['content-type'] !== 'image/jpeg') throw new ApiError('malformed');
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);

@@ -47,6 +47,12 @@ export function BirdField({ value, error, onChange }: BirdFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  choice: { flex: 1, alignItems: 'center', paddingTop: 14, paddingBottom: 10 },
+  choice: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    paddingTop: 14,
+    paddingBottom: 10,
+  },
   check: { position: 'absolute', top: 3, right: 3 },
 });

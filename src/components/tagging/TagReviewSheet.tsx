@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,8 +22,6 @@ interface TagReviewSheetProps {
 export function TagReviewSheet({ tag, license, onSubmit, onClose }: TagReviewSheetProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  // A 401 can open sign-in over the form, and a modal would cover it.
-  const isFocused = useIsFocused();
   const submission = useMutation({ mutationFn: () => onSubmit(tag) });
   const footer = (
     <>
@@ -48,12 +45,7 @@ export function TagReviewSheet({ tag, license, onSubmit, onClose }: TagReviewShe
     </>
   );
   return (
-    <Sheet
-      isVisible={isFocused}
-      title={t('tagging.review.title')}
-      onClose={onClose}
-      footer={footer}
-    >
+    <Sheet isVisible title={t('tagging.review.title')} onClose={onClose} footer={footer}>
       <Row gap={12}>
         <TurkeyDrawing sexAge={tag.sexAge} width={60} />
         <Text

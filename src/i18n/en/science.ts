@@ -53,10 +53,9 @@ export const science = {
     library: 'Choose photos',
     label: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
-    view: 'View photo {{number}}',
     pickFailed:
       'That photo could not be added. Check the app’s camera permission and your free space, or try another.',
-    previewOnly: 'This is a small preview. The full photo needs a connection.',
+    previewOnly: 'The full-size photo needs a connection.',
   },
   syncStates: {
     queued: 'Queued',

@@ -3,6 +3,7 @@ import { scienceRoutes } from '../../../../domain/science/routes';
 import { tagRoutes } from '../../../../domain/tags/routes';
 import type { ConfirmedTag } from '../../../../domain/tags/turkeyTag';
 import { ApiError } from '../../api/ApiError';
+import { parseResponse } from '../../api/parseResponse';
 import type { CoreServices } from '../../createCoreServices';
 import type { Resource } from '../../createResource';
 import type { ThumbnailCache } from '../science/createThumbnailCache';
@@ -51,10 +52,8 @@ export function createItemDelivery(
     assertItemIsActive(item);
     const route = scienceRoutes.uploadPhoto;
     const options = { timeoutMs: PHOTO_UPLOAD_TIMEOUT_MS };
-    const { data } = await api.send(route, { params: { id }, body: form }, options);
-    const reply = route.response.safeParse(data);
-    if (!reply.success) throw new ApiError('malformed');
-    await thumbnails.saveThumbnail(id, reply.data.thumbnailUri);
+    const response = await api.send(route, { params: { id }, body: form }, options);
+    await thumbnails.saveThumbnail(id, parseResponse(route, response).thumbnailUri);
   }
 
   async function uploadRemainingPhotos(item: ObservationItem): Promise<void> {

@@ -2,10 +2,7 @@ import { scienceRoutes } from '../../../../domain/science/routes';
 import type { CoreServices } from '../../createCoreServices';
 import { createResource } from '../../createResource';
 
-const TAXA_STALE_TIME_MS = 3_600_000;
-
-/** The list can be large, so a sync in the background downloads it only at this age. */
-const TAXA_BACKGROUND_REFRESH_AGE_MS = 7 * 86_400_000;
+const TAXA_STALE_TIME_MS = 5 * 60_000;
 
 /** Projects, the user's memberships, and the taxa that members search offline. */
 export function createProjectServices(core: CoreServices) {
@@ -25,14 +22,6 @@ export function createProjectServices(core: CoreServices) {
     route: scienceRoutes.listMemberships,
   });
 
-  async function hasRecentTaxa(): Promise<boolean> {
-    await taxa.cache.waitUntilLoaded();
-    const savedAt = taxa.cache.getValue()?.savedAt;
-    if (!savedAt) return false;
-    const ageMs = core.device.getCurrentTime().getTime() - Date.parse(savedAt);
-    return ageMs < TAXA_BACKGROUND_REFRESH_AGE_MS;
-  }
-
   return {
     projects,
     taxa,
@@ -42,8 +31,7 @@ export function createProjectServices(core: CoreServices) {
     async prefetchJoinedProjects(): Promise<void> {
       await memberships.prefetch();
       if (!memberships.getData()?.length) return;
-      await projects.prefetch();
-      if (!(await hasRecentTaxa())) await taxa.prefetch();
+      await Promise.all([projects.prefetch(), taxa.prefetch()]);
     },
 
     async joinProject(projectId: string): Promise<void> {
