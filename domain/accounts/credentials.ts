@@ -6,7 +6,7 @@ const MAX_PASSWORD_LENGTH = 128;
 
 export const VERIFICATION_CODE_LENGTH = 8;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()

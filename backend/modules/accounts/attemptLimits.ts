@@ -44,3 +44,8 @@ export function getSignedInGuessLimits(
 ): AttemptLimit[] {
   return [{ key: [secretKind, userId], maxCount: 5 }];
 }
+
+/** Each registration sends a mail, so registering and cancelling in a loop must be bounded. */
+export function getCourseRegistrationLimits(userId: string): AttemptLimit[] {
+  return [{ key: ['courseRegistration', userId], maxCount: 60 }];
+}

@@ -44,6 +44,14 @@ test("the code mailed to the record's address links it", async ({ backend }) => 
   expect((await linkRecord(backend, account, record)).body.customerId).toBe(record.customerId);
 });
 
+test('a repeated confirmation returns the linked user', async ({ backend }) => {
+  const { account, record } = await insertAccountAndRecord(backend);
+  const code = await requestCode(backend, account, record);
+  await sendCode(backend, account, code);
+
+  expect((await sendCode(backend, account, code)).body.customerId).toBe(record.customerId);
+});
+
 test('a claim ignores case, accents and separators', async ({ backend }) => {
   const { account } = await insertAccountAndRecord(backend, {
     customerId: 'ME-204817',

@@ -48,10 +48,13 @@ export async function requestLinkCode(context: DataContext, userId: string, clai
 }
 
 export async function linkCustomer(context: DataContext, userId: string, code: string) {
-  const { email } = await getUser(context.db, userId);
+  const user = await getUser(context.db, userId);
+  // A retry after a lost reply finds the link already made.
+  if (user.customerId) return user;
+
   const limits = getSignedInGuessLimits('linkCode', userId);
   const storedCode = await limitFailedAttempts(context, limits, () =>
-    verifyCode(context, { email, purpose: 'customer_link', code }),
+    verifyCode(context, { email: user.email, purpose: 'customer_link', code }),
   );
   const targetId = storedCode.customerRecordId;
   if (!targetId) throw createLinkFailedError();

@@ -93,6 +93,16 @@ test('a participant who cancels and registers again joins the end of the waitlis
   expect(response.body.waitlistPosition).toBe(2);
 });
 
+test('the 61st registration request in one window gets 429', async ({ backend }) => {
+  const { token } = await insertAccount(backend.context);
+  const body = buildRegistrationRequest(await insertCourse(backend.context));
+  const sendRegistration = () => backend.sendRequest('POST /registrations', { token, body });
+
+  await Promise.all(Array.from({ length: 60 }, sendRegistration));
+
+  expect((await sendRegistration()).status).toBe(429);
+});
+
 test('a registration cannot be cancelled after the start', async ({ backend }) => {
   const { seated } = await insertFullCourse(backend);
   await backend.db.updateTable('courses').set({ start: '2020-05-09T13:00:00Z' }).execute();

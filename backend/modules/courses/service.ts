@@ -8,6 +8,8 @@ import {
 import { getToday, type DataContext } from '../../context';
 import { writeOnce } from '../../db/writeOnce';
 import { RefusalError } from '../../http/RefusalError';
+import { countAttempt } from '../accounts/attemptCounters';
+import { getCourseRegistrationLimits } from '../accounts/attemptLimits';
 import { lockUser } from '../accounts/queries';
 import { enqueueCourseMail } from './enqueueCourseMail';
 import { promoteWaitlisted } from './promoteWaitlisted';
@@ -24,6 +26,7 @@ export async function createRegistration(
   userId: string,
   request: RegistrationRequest,
 ): Promise<Registration> {
+  await countAttempt(context, getCourseRegistrationLimits(userId));
   // `requiresSeat` can differ in a retry, if the first attempt took the last seat.
   const { requiresSeat, ...body } = request;
   const { eventId: courseId, ...columns } = body;
