@@ -1,5 +1,6 @@
 import { residentLogin, TEST_PASSWORD } from '../../dev/sample/testLogins';
 import { insertCustomerRecord } from '../factories/accounts';
+import { getField, queueUnsentTag } from '../support/accountFlows';
 import { expect, test } from '../support/browserTest';
 import { captureScreen } from './captureScreen';
 
@@ -8,8 +9,6 @@ test.use({ hasSample: true });
 const login = { email: residentLogin.email, password: TEST_PASSWORD };
 
 test('guest', async ({ app, page }) => {
-  const getField = (name: string) =>
-    page.getByLabel(name, { exact: true }).filter({ visible: true });
   await app.open();
   await app.openTab('Account');
   await captureScreen(page, 'account-guest');
@@ -25,8 +24,8 @@ test('guest', async ({ app, page }) => {
 
   await app.pressButton('Sign in');
   await captureScreen(page, 'account-sign-in');
-  await getField('Email').fill('pat@test.example');
-  await getField('Password').fill('not the password');
+  await getField(page, 'Email').fill('pat@test.example');
+  await getField(page, 'Password').fill('not the password');
   await app.pressButton('Sign in');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'account-sign-in-refused');
@@ -40,9 +39,9 @@ test('guest', async ({ app, page }) => {
 
   await app.pressButton('Create account');
   await captureScreen(page, 'account-sign-up');
-  await getField('Password').fill(TEST_PASSWORD);
+  await getField(page, 'Password').fill(TEST_PASSWORD);
   await app.pressButton('Create account');
-  await expect(getField('Full name')).toBeVisible();
+  await expect(getField(page, 'Full name')).toBeVisible();
   await captureScreen(page, 'account-profile-setup');
   await app.pressButton('Save profile');
   await captureScreen(page, 'account-profile-errors');
@@ -54,6 +53,8 @@ test('signed in', async ({ app, backend, page }) => {
   const { customerId } = await insertCustomerRecord(backend.context);
   const { body: session } = await backend.sendRequest('POST /auth/login', { body: login });
   await app.open({ session });
+  backend.faultProxy.setFault({ kind: 'fail', requestPattern: 'POST /tags' });
+  await queueUnsentTag(app, page);
   await app.openTab('Account');
   await captureScreen(page, 'account-signed-in');
   await app.getText('Privacy').scrollIntoViewIfNeeded();
