@@ -63,8 +63,9 @@ export function listOffsets(
     }
     case 'beside': {
       // A town whose dot is under a pin is named beside that pin.
-      const isTown = styleName === 'city' || styleName === 'town';
-      const covers = isTown ? obstacles.filter(obstacle => hasCenterInside(anchor, obstacle)) : [];
+      const covers = obstacles.filter(
+        obstacle => obstacle !== anchor && hasCenterInside(anchor, obstacle),
+      );
       const coverOffsets = covers
         .flatMap(cover => listOffsetsBeside(cover, anchor, text))
         .filter(

@@ -52,7 +52,7 @@ export function placeLabels(
 
   for (const candidate of candidates) {
     const { id, styleName, anchor } = candidate;
-    const { margin, placement } = labelStyles[styleName];
+    const { margin, placement, canNameCoveredAnchor } = labelStyles[styleName];
     const previousOffset = previousOffsets.get(id);
     if (!previousOffset && !hasCenterInside(anchor, view)) continue;
 
@@ -62,6 +62,9 @@ export function placeLabels(
       isOverlapping(anchor, label.anchor, margin);
     // Pins may share a name or stand close together.
     if (styleName !== 'pin' && labels.some(conflicts)) continue;
+
+    if (!canNameCoveredAnchor && obstacles.some(obstacle => hasCenterInside(anchor, obstacle)))
+      continue;
 
     const text = measureLabel(candidate.text, styleName);
     const offsets = [
