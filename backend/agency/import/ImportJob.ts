@@ -63,8 +63,9 @@ export interface ImportJob<Field extends string = string> extends DataContext {
 }
 
 export interface Importer<Field extends string = string> {
+  /** Every field, as `--help` lists them. */
   columns: Columns<Field>;
-  /** The subset of `columns` that applies under `options`, when not all do. */
+  /** Replaces `columns` for a kind whose fields depend on `options`. */
   getColumns?(options: ImportOptions): Columns<string>;
   /** Writes the table through `job.db`, and records each change in `job.summary`. */
   importTable(job: ImportJob<Field>): Promise<void>;

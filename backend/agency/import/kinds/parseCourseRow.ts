@@ -4,7 +4,7 @@ import { region } from '../../../../region/region';
 import type { ImportJob } from '../ImportJob';
 import { createSlug } from '../names/matchKey';
 import { loadPlaceParser } from '../places/loadPlaceParser';
-import { createPositionReader, locationColumns } from '../places/placeColumns';
+import { createPositionReader, locationColumns } from '../places/location';
 import type { Columns } from '../table/columns';
 import type { Row } from '../table/Row';
 import { createDateParser, parseTime } from '../values/parseDate';

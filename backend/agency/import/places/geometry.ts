@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getPaths, getPolygons, type Geometry, type Path } from '../../../../domain/geo/geometry';
 import type { Position } from '../../../../domain/geo/position';
 import { roundCoordinate } from '../values/parseCoordinate';
-import { isInState } from './placeColumns';
+import { isInState } from './location';
 
 const PIN_PRECISION_DEGREES = 0.0001;
 const MAX_SAMPLED_VERTICES = 50;

@@ -15,10 +15,10 @@ import {
 } from '../values/parseText';
 import { featureGeometrySchema, findPin, toPosition } from './geometry';
 import { launchColumns, readLaunch } from './readLaunch';
-import { createPositionReader, findPositionError, locationColumns } from './placeColumns';
+import { createPositionReader, findPositionError, locationColumns } from './location';
 import { isWaterType } from './PlaceRecord';
 
-export const placeColumns = {
+const placeColumns = {
   name: {
     headers: ['Name', 'Place Name', 'Site Name', 'Business Name', 'Unit Name', 'WMA Name'],
     fallbackHeaders: [
@@ -78,20 +78,29 @@ function readFeatureLocation(row: Row<PlaceField>): {
   return { position, geometry: isPoint ? null : shape };
 }
 
-function readName(row: Row<PlaceField>, type: PlaceType): string {
-  if (!isWaterType(type)) return row.readRequired('name', parseProperName);
-  return row.readOptional('water', parseWaterName) ?? row.readRequired('name', parseWaterName);
+/** A launch needs a name or a water, and a water's name is usually in its Water column. */
+export function getPlaceColumns(type: PlaceType): Columns<string> {
+  if (type === 'water_access') return { ...placeColumns, ...launchColumns };
+  const { name, water, ...otherColumns } = placeColumns;
+  const nameColumn = isWaterType(type)
+    ? {
+        ...water,
+        fallbackHeaders: [...name.headers, ...water.fallbackHeaders, ...name.fallbackHeaders],
+      }
+    : name;
+  return { name: { ...nameColumn, isRequired: true }, ...otherColumns };
 }
 
 export function createPlaceRowParser(type: PlaceType) {
   const readPosition = createPositionReader();
+  const parseName = isWaterType(type) ? parseWaterName : parseProperName;
 
   return (row: Row<PlaceField>) => {
     const launch = type === 'water_access' ? readLaunch(row) : null;
     const listedAmenities = row.readOptional('amenities', parseAmenities) ?? [];
     return {
       row,
-      name: launch?.name ?? readName(row, type),
+      name: launch?.name ?? row.readRequired('name', parseName),
       town: row.readOptional('town', parseTown),
       county: row.readOptional('county', parseCounty),
       code: row.readOptional('code', parseCode),

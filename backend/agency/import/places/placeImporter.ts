@@ -2,15 +2,14 @@ import { placeTypes, type PlaceType } from '../../../../domain/places/place';
 import { AgencyError } from '../../AgencyError';
 import { formatCount } from '../../formatCount';
 import { noteKeptRecords } from '../compareRecords';
-import type { Importer, ImportJob } from '../ImportJob';
+import type { Importer, ImportJob, ImportOptions } from '../ImportJob';
 import { parseRows } from '../parseRows';
 import { assignPlaces, type Assignment } from './assignPlaces';
-import { createPlaceRowParser, placeColumns, type PlaceField } from './parsePlaceRow';
+import { createPlaceRowParser, getPlaceColumns, type PlaceField } from './parsePlaceRow';
 import { PlaceIndex } from './PlaceIndex';
 import { isWaterType, loadPlaceRecords, selectComparable, type PlaceRecord } from './PlaceRecord';
 import { describeSimilarAreas, groupIntoSites, locateRow, type PlaceSite } from './placeSites';
 import { loadPlaceIds, prunePlaces } from './prunePlaces';
-import { launchColumns } from './readLaunch';
 import { savePlaces } from './savePlaces';
 import { addAliases, applySite } from './updatePlace';
 
@@ -54,17 +53,18 @@ async function removeUnlisted(
   return remainingPlaces;
 }
 
-export const placeImporter: Importer<PlaceField> = {
-  columns: { ...placeColumns, ...launchColumns },
+function requirePlaceType({ placeType }: ImportOptions): PlaceType {
+  if (placeType) return placeType;
+  throw new AgencyError(`Say which places these are with --type: ${placeTypes.join(', ')}.`);
+}
 
-  getColumns: ({ placeType }) =>
-    placeType === 'water_access' ? placeImporter.columns : placeColumns,
+export const placeImporter: Importer<PlaceField> = {
+  columns: getPlaceColumns('water_access'),
+
+  getColumns: options => getPlaceColumns(requirePlaceType(options)),
 
   async importTable(job) {
-    const { placeType: type, mode } = job.options;
-    if (!type)
-      throw new AgencyError(`Say which places these are with --type: ${placeTypes.join(', ')}.`);
-
+    const type = requirePlaceType(job.options);
     const storedPlaces = await loadPlaceRecords(job.db);
     let places = storedPlaces.map(place => ({ ...place }));
     const index = new PlaceIndex(selectComparable(places, type));
@@ -81,7 +81,7 @@ export const placeImporter: Importer<PlaceField> = {
       place =>
         !listedPlaces.has(place) && (isWaterType(type) ? place.listedType : place.type) === type,
     );
-    if (mode === 'replace') places = await removeUnlisted(job, places, unlistedPlaces);
+    if (job.options.mode === 'replace') places = await removeUnlisted(job, places, unlistedPlaces);
     else noteKeptRecords(job, unlistedPlaces.length, 'place');
 
     const savedIds = await savePlaces(job, storedPlaces, places);

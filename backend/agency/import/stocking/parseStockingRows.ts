@@ -4,7 +4,7 @@ import type { Stocking } from '../../../../domain/places/place';
 import type { ImportJob } from '../ImportJob';
 import { parseRows, SkippedRow } from '../parseRows';
 import type { PlaceReference } from '../places/matchPlace';
-import { createPositionReader, locationColumns } from '../places/placeColumns';
+import { createPositionReader, locationColumns } from '../places/location';
 import type { Columns } from '../table/columns';
 import type { SheetRecord } from '../table/Sheet';
 import { createDateParser } from '../values/parseDate';

@@ -9,7 +9,7 @@ import type { NewStocking, StockingDifference, StoredStocking } from './compareS
 
 const ROWS_PER_STATEMENT = 20_000;
 
-export interface DateSpan {
+interface DateSpan {
   from: CalendarDate;
   to: CalendarDate;
 }

@@ -31,12 +31,21 @@ export interface Table<Field extends string> {
   records: SheetRecord[];
 }
 
-/** The header is the leading record that names the most fields. */
+/** The leading record that names the most fields, or the first with several cells if none names two. */
+function findHeaderIndex(
+  { recordNoun, records }: Sheet,
+  matchers: ColumnMatcher<string>[],
+): number {
+  if (recordNoun === 'Feature') return 0;
+  const scores = records.slice(0, HEADER_SEARCH_DEPTH).map(({ cells }) => {
+    const minScore = cells.filter(Boolean).length > 1 ? 1 : 0;
+    return Math.max(minScore, findPresentColumns(matchers, cells).length);
+  });
+  return scores.indexOf(Math.max(...scores));
+}
+
 function splitAtHeader<Field extends string>(sheet: Sheet, matchers: ColumnMatcher<Field>[]) {
-  const scores = sheet.records
-    .slice(0, HEADER_SEARCH_DEPTH)
-    .map(({ cells }) => findPresentColumns(matchers, cells).length);
-  const headerIndex = scores.indexOf(Math.max(...scores));
+  const headerIndex = findHeaderIndex(sheet, matchers);
   const headers = sheet.records[headerIndex]?.cells.map(cell => cell.trim()) ?? [];
   const presentColumns = findPresentColumns(matchers, headers);
   return {
