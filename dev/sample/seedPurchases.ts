@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getToday, type ServerContext } from '../../backend/context';
 import type { Account } from '../../backend/modules/accounts/sessions';
-import { listHeldLicenses } from '../../backend/modules/licenses/queries';
+import { selectHeldLicenses } from '../../backend/modules/licenses/queries';
 import { createIssuingContext, fulfillOrder } from '../../backend/modules/payments/fulfillOrder';
-import { findBuyer, insertOrder } from '../../backend/modules/store/queries';
+import { insertOrder } from '../../backend/modules/store/queries';
 import type { OrderRow } from '../../backend/modules/store/tables';
 import { listVehicleRows } from '../../backend/modules/vehicles/queries';
 import { addDays, getYear, type CalendarDate } from '../../domain/dates/calendarDate';
@@ -32,14 +32,18 @@ async function insertPurchase(
   lines: PricedLine[],
   date: CalendarDate,
 ): Promise<void> {
-  const buyer = await findBuyer(context.db, userId);
-  if (!buyer || lines.length === 0) return;
+  const { fullName, dob } = await context.db
+    .selectFrom('users')
+    .select(['fullName', 'dob'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!fullName || !dob || lines.length === 0) return;
   const id = randomUUID();
   const order: OrderRow = {
     id,
     customerRecordId,
-    holderName: buyer.fullName,
-    holderDob: buyer.dob,
+    holderName: fullName,
+    holderDob: dob,
     total: sumPrices(lines),
     status: 'pending',
     paymentRef: SAMPLE_PAYMENT_PREFIX + id.slice(-8),
@@ -53,7 +57,9 @@ async function insertPurchase(
 }
 
 async function seedLicenses(context: ServerContext, owner: Account, codes: string[], year: number) {
-  const heldLicenses = await listHeldLicenses(context.db, owner.customerRecordId);
+  const { heldLicenses } = await context.db
+    .selectNoFrom(selectHeldLicenses(owner.customerRecordId))
+    .executeTakeFirstOrThrow();
   const lines = (await findProducts(context, codes, year))
     .filter(product => !heldLicenses.some(license => license.productId === product.id))
     .map(product => toPricedLine({ product, vehicleId: null }));

@@ -45,12 +45,15 @@ test('after a 401 the wallet still opens offline', async ({ app, page, backend }
   expect(await scanQrCode(page)).toBe(license.credential);
 });
 
-test('a long accented name still scans on a small phone', async ({ app, page, backend }) => {
-  const session = await insertAccount(backend.context);
-  const holderName = 'Tést Côté-O’Brien '.repeat(4).trim();
-  const license = await insertLicense(backend.context, session, { holderName });
-  await page.setViewportSize({ width: 320, height: 568 });
-  await app.open({ session });
-  await openLicense(app);
-  expect(await scanQrCode(page)).toBe(license.credential);
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 });
+
+  test('the QR code of a long accented name scans', async ({ app, page, backend }) => {
+    const session = await insertAccount(backend.context);
+    const holderName = 'Tést Côté-O’Brien '.repeat(4).trim();
+    const license = await insertLicense(backend.context, session, { holderName });
+    await app.open({ session });
+    await openLicense(app);
+    expect(await scanQrCode(page)).toBe(license.credential);
+  });
 });

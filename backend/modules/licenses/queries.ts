@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { HeldLicense } from '../../../domain/store/purchaseRules';
 import type { Database } from '../../db/database';
 import type { PublicJwk } from './credential';
@@ -12,13 +13,16 @@ export function listLicenseRows(db: Database, customerRecordId: string) {
     .execute();
 }
 
-export function listHeldLicenses(db: Database, customerRecordId: string): Promise<HeldLicense[]> {
-  return db
-    .selectFrom('licenses')
-    .select(['productId', 'productCode', 'kind', 'activity', 'validFrom', 'validTo'])
-    .where('customerRecordId', '=', customerRecordId)
-    .where('revokedAt', 'is', null)
-    .execute();
+/** The customer's unrevoked licenses as one JSON column, which saves a purchase a round trip. */
+export function selectHeldLicenses(customerRecordId: string) {
+  return sql<HeldLicense[]>`(
+    select coalesce(json_agg(json_build_object(
+      'productId', product_id, 'productCode', product_code, 'kind', kind, 'activity', activity,
+      'validFrom', valid_from, 'validTo', valid_to
+    )), '[]')
+    from licenses
+    where customer_record_id = ${customerRecordId} and revoked_at is null
+  )`.as('heldLicenses');
 }
 
 export function findLicenseRow(db: Database, number: string) {

@@ -6,7 +6,7 @@ import { getToday, type ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { parseSigningKey } from '../licenses/credential';
 import { issueLicense } from '../licenses/issueLicense';
-import { listHeldLicenses } from '../licenses/queries';
+import { selectHeldLicenses } from '../licenses/queries';
 import type { OrderRow } from '../store/tables';
 import { issueDecal } from '../vehicles/issueDecal';
 
@@ -18,41 +18,36 @@ export function createIssuingContext(context: ServerContext): IssuingContext {
   return { ...context, signingKey: parseSigningKey(context.settings.LICENSE_SIGNING_KEY) };
 }
 
-/** Each line with its product, and the number that its license or decal will carry. */
-async function listLinesToIssue(db: Database, orderId: string) {
-  const rows = await db
+/**
+ * In the same round trip, reads each line's product, the number that its license or decal will
+ * carry, and the customer's licenses.
+ */
+function markOrderPaid(db: Database, { id, paymentRef, customerRecordId }: OrderRow) {
+  return db
+    .with('paidOrder', query =>
+      query.updateTable('orders').set({ status: 'paid', paymentRef }).where('id', '=', id),
+    )
     .selectFrom('orderLines as line')
     .innerJoin('products', 'products.id', 'line.productId')
     .selectAll('products')
     .select(['line.lineIndex', 'line.productName', 'line.price as paidPrice', 'line.vehicleId'])
     .select(sql<number>`nextval('document_numbers')`.as('sequenceNumber'))
-    .where('line.orderId', '=', orderId)
+    .select(selectHeldLicenses(customerRecordId))
+    .where('line.orderId', '=', id)
     .orderBy('line.lineIndex')
     .execute();
-  return rows.map(
-    ({ lineIndex, productName, paidPrice, vehicleId, sequenceNumber, ...product }) => ({
-      line: toUnissuedLine({ productId: product.id, productName, price: paidPrice, vehicleId }),
-      lineIndex,
-      product,
-      sequenceNumber,
-    }),
-  );
 }
 
-type LineToIssue = Awaited<ReturnType<typeof listLinesToIssue>>[number];
+type PaidLine = Awaited<ReturnType<typeof markOrderPaid>>[number];
 
 /** Null when the customer already holds what the line would issue. */
-async function issueLine(
-  context: IssuingContext,
-  order: OrderRow,
-  { line: { vehicleId }, product, sequenceNumber }: LineToIssue,
-) {
+async function issueLine(context: IssuingContext, order: OrderRow, paidLine: PaidLine) {
+  const { vehicleId, sequenceNumber, heldLicenses, ...product } = paidLine;
   if (product.kind === 'registration') {
     return issueDecal(context, { order, product, vehicleId, sequenceNumber });
   }
-  const { db, signingKey } = context;
-  const heldLicenses = await listHeldLicenses(db, order.customerRecordId);
   if (findHeldLicense(product, { heldLicenses, today: getToday(context) })) return null;
+  const { db, signingKey } = context;
   return issueLicense(db, { order, product, sequenceNumber, signingKey });
 }
 
@@ -67,18 +62,13 @@ async function markRefundDue(db: Database, orderId: string, lineIndex: number): 
 
 /** Marks `order` as paid under its `paymentRef`, and issues its lines. Call in a transaction. */
 export async function fulfillOrder(context: IssuingContext, order: OrderRow): Promise<OrderLine[]> {
-  const { db } = context;
-  await db
-    .updateTable('orders')
-    .set({ status: 'paid', paymentRef: order.paymentRef })
-    .where('id', '=', order.id)
-    .execute();
-
   const lines: OrderLine[] = [];
-  for (const lineToIssue of await listLinesToIssue(db, order.id)) {
-    const issued = await issueLine(context, order, lineToIssue);
-    if (!issued) await markRefundDue(db, order.id, lineToIssue.lineIndex);
-    lines.push({ ...lineToIssue.line, ...issued, refundStatus: issued ? null : 'due' });
+  for (const paidLine of await markOrderPaid(context.db, order)) {
+    const { id: productId, productName, paidPrice: price, vehicleId, lineIndex } = paidLine;
+    const line = toUnissuedLine({ productId, productName, price, vehicleId });
+    const issued = await issueLine(context, order, paidLine);
+    if (!issued) await markRefundDue(context.db, order.id, lineIndex);
+    lines.push(issued ? { ...line, ...issued } : { ...line, refundStatus: 'due' });
   }
   return lines;
 }

@@ -14,17 +14,6 @@ export function getPendingCutoff(context: DataContext): Timestamp {
   return new Date(context.getCurrentTime().getTime() - PAYMENT_TIMEOUT_MS).toISOString();
 }
 
-/** Null until the user has saved a profile. */
-export async function findBuyer(db: Database, userId: string) {
-  const user = await db
-    .selectFrom('users')
-    .select(['fullName', 'dob', 'residency'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  const { fullName, dob, residency } = user ?? {};
-  return fullName && dob && residency ? { fullName, dob, residency } : null;
-}
-
 export async function insertOrder(db: Database, order: OrderRow, lines: PricedLine[]) {
   await db
     .with('insertedOrder', query => query.insertInto('orders').values(order))

@@ -5,21 +5,18 @@ import {
   type OrderRequest,
 } from '../../../domain/store/order';
 import { priceOrder } from '../../../domain/store/priceOrder';
-import { getToday, type DataContext, type ServerContext } from '../../context';
+import { type DataContext, type ServerContext } from '../../context';
 import { writeOnce } from '../../db/writeOnce';
 import { createNotFoundError, RefusalError } from '../../http/RefusalError';
 import type { Account } from '../accounts/sessions';
-import { listHeldLicenses } from '../licenses/queries';
 import { settleOrder } from '../payments/applyPaymentNotice';
 import type { IssuingContext } from '../payments/fulfillOrder';
 import { lockOrder } from '../payments/lockOrder';
 import { buildPaymentUrl } from '../payments/paymentLink';
 import { formatReceipt } from '../payments/paymentMail';
-import { listVehicleRows } from '../vehicles/queries';
-import { listProducts } from './products';
+import { loadOrderContext } from './loadOrderContext';
 import {
   failPendingOrder,
-  findBuyer,
   getPendingCutoff,
   insertOrder,
   listOrdersWithLines,
@@ -55,43 +52,26 @@ export async function cancelOrder(context: ServerContext, account: Account, orde
   return getOrder(context, account, orderId);
 }
 
-/** Only a permit needs the whole catalog, to name the license that it lacks. */
-async function loadCatalog(context: DataContext, { lines }: OrderRequest) {
-  const productIds = lines.map(line => line.productId);
-  const products = await listProducts(context, productIds);
-  return products.some(({ kind }) => kind === 'permit') ? listProducts(context) : products;
-}
-
 async function insertPendingOrder(
   context: DataContext,
-  { userId, customerRecordId }: Account,
+  account: Account,
   request: OrderRequest,
 ): Promise<OrderWithLines> {
-  const { db } = context;
-  const buyer = await findBuyer(db, userId);
-  if (!buyer) throw new RefusalError({ code: 'store_profile_required' });
-
-  const hasVehicle = request.lines.some(line => line.vehicleId);
-  const pricing = priceOrder(request.lines, {
-    buyer,
-    today: getToday(context),
-    catalog: await loadCatalog(context, request),
-    heldLicenses: await listHeldLicenses(db, customerRecordId),
-    vehicles: hasVehicle ? await listVehicleRows(context, customerRecordId) : [],
-  });
+  const orderContext = await loadOrderContext(context, account, request.lines);
+  const pricing = priceOrder(request.lines, orderContext);
   if ('violation' in pricing) throw new RefusalError(pricing.violation);
 
   const order: OrderRow = {
     id: request.id,
-    customerRecordId,
-    holderName: buyer.fullName,
-    holderDob: buyer.dob,
+    customerRecordId: account.customerRecordId,
+    holderName: orderContext.buyer.fullName,
+    holderDob: orderContext.buyer.dob,
     total: sumPrices(pricing.lines),
     status: 'pending',
     paymentRef: null,
     createdAt: context.getCurrentTime().toISOString(),
   };
-  await insertOrder(db, order, pricing.lines);
+  await insertOrder(context.db, order, pricing.lines);
   return { ...order, lines: pricing.lines.map(toUnissuedLine) };
 }
 
