@@ -18,11 +18,13 @@ const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+const HERMES_FLAGS = ['-emit-binary', '-O', '-output-source-map', '-w'];
+
 /** Returns the size of the bytecode in bytes. */
 function compileBytecode(bundlePath: string): number {
   const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILER_PATHS[process.platform]}`;
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(compilerPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  execFileSync(compilerPath, [...HERMES_FLAGS, '-out', bytecodePath, bundlePath]);
   return statSync(bytecodePath).size;
 }
 
