@@ -1,7 +1,7 @@
 import { getYear, type CalendarDate } from '../dates/calendarDate';
 import type { Stocking } from '../places/place';
 
-export interface SpeciesTotal {
+interface SpeciesTotal {
   species: string;
   fishCount: number;
 }

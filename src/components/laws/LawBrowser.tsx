@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { lawActivities } from '../../../domain/laws/lawSection';
 import { useResource } from '../../hooks/useResource';
 import { useServices } from '../../hooks/useServices';
@@ -12,6 +13,9 @@ import { Section } from '../common/Section';
 import { LawCard } from './LawCard';
 import { useLawListItems, type LawFilters } from './useLawListItems';
 
+/** On a narrower screen the chips wrap, or the last activity would be out of sight. */
+const CHIP_ROW_WIDTH = 360;
+
 interface LawBrowserProps {
   initialFilters: LawFilters;
   tabIcon?: IconName;
@@ -20,6 +24,7 @@ interface LawBrowserProps {
 /** The searchable list of laws, as a whole screen. */
 export function LawBrowser({ initialFilters, tabIcon }: LawBrowserProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const laws = useResource(useServices().laws.sections);
   const [activity, setActivity] = useState(initialFilters.activity);
   const [query, setQuery] = useState(initialFilters.query ?? '');
@@ -80,7 +85,7 @@ export function LawBrowser({ initialFilters, tabIcon }: LawBrowserProps) {
         options={[{ value: undefined, label: t('common.all') }, ...activityOptions]}
         value={activity}
         onChange={setActivity}
-        scrolls
+        scrolls={width / fontScale >= CHIP_ROW_WIDTH}
       />
     </ListScreen>
   );

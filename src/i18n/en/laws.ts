@@ -27,7 +27,7 @@ export const laws = {
   placeCount_one: 'Applies to 1 place',
   placeCount_other: 'Applies to {{count}} places',
   placeWithTown: '{{name}}, {{town}}',
-  morePlaces: '{{count}} more',
+  morePlaces: '{{count}}\u00a0more',
   showOnMap: 'Show on map',
   showSectionOnMap: 'Show on map: {{title}}',
   generalAlsoApplies: 'Applies too, except where a special law differs.',
@@ -37,7 +37,7 @@ export const laws = {
   noMatch: {
     title: 'No section mentions that',
     message: 'Try other words. A water that no section names is still under the general law.',
-    action: 'Show all sections',
+    action: 'Browse the laws',
   },
   noMatchInActivity: {
     title: 'Nothing under {{activity}}',
