@@ -32,28 +32,35 @@ export function findNearestPoint(origin: Position, geometry: Geometry): Position
   let nearestY = Infinity;
   let minSquaredDistance = Infinity;
   for (const path of getPaths(geometry)) {
-    // NaN fails both comparisons below, so a path's first vertex ends no segment.
+    // NaN fails the comparisons below, so a path's first vertex ends no segment.
     let startX = NaN;
     let startY = NaN;
+    let startSquaredDistance = NaN;
     for (const vertex of path) {
-      let x = (vertex[0] - lng) * lngScale;
-      let y = vertex[1] - lat;
-      const deltaX = x - startX;
-      const deltaY = y - startY;
-      startX = x;
-      startY = y;
-      // Where the perpendicular from `origin` meets the segment, measured back from its end.
-      const fraction = (x * deltaX + y * deltaY) / (deltaX * deltaX + deltaY * deltaY);
-      if (fraction > 0 && fraction < 1) {
-        x -= fraction * deltaX;
-        y -= fraction * deltaY;
+      const endX = (vertex[0] - lng) * lngScale;
+      const endY = vertex[1] - lat;
+      const endSquaredDistance = endX * endX + endY * endY;
+      let x = endX;
+      let y = endY;
+      let squaredDistance = endSquaredDistance;
+
+      // The perpendicular from `origin` meets a segment only if both of its end angles are acute.
+      const dotProduct = startX * endX + startY * endY;
+      if (dotProduct < startSquaredDistance && dotProduct < endSquaredDistance) {
+        const projection = startSquaredDistance - dotProduct;
+        const fraction = projection / (projection + (endSquaredDistance - dotProduct));
+        x = startX + fraction * (endX - startX);
+        y = startY + fraction * (endY - startY);
+        squaredDistance = x * x + y * y;
       }
-      const squaredDistance = x * x + y * y;
       if (squaredDistance < minSquaredDistance) {
         minSquaredDistance = squaredDistance;
         nearestX = x;
         nearestY = y;
       }
+      startX = endX;
+      startY = endY;
+      startSquaredDistance = endSquaredDistance;
     }
   }
   return { lat: lat + nearestY, lng: lng + nearestX / lngScale };

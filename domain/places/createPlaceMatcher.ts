@@ -62,7 +62,9 @@ export function createPlaceMatcher(
     const point = origin && findNearestPlacePoint(origin, place);
     const distanceKm = point && getDistanceKm(origin, point);
     const stocking =
-      place.stockings.find(passesFilters) ?? place.stockings.find(hasHappened) ?? null;
+      (hasStockingFilter && place.stockings.find(passesFilters)) ||
+      place.stockings.find(hasHappened) ||
+      null;
     return {
       place,
       layer,

@@ -24,7 +24,7 @@ export const knownAmenities = {
   wildlifeViewing: 'Wildlife viewing',
 } as const;
 
-export const stockingSchema = z.object({
+const stockingSchema = z.object({
   id: z.string(),
   placeId: z.string(),
   species: z.string(),

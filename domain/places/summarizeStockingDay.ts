@@ -1,6 +1,6 @@
 import type { Place, Stocking } from './place';
 
-export interface StockingDaySummary {
+interface StockingDaySummary {
   fishCount: number;
   /** Ascending and distinct. Empty when the agency gave no size. */
   sizesInches: number[];

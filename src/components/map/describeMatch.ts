@@ -12,8 +12,13 @@ import {
 
 const MAX_AMENITY_COUNT = 2;
 
+/** Keeps a line break from parting a number and its unit. */
+function bindUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 function describeFacts({ place, stocking }: PlaceMatch): string {
-  if (stocking) return describeStockingDay(place, stocking);
+  if (stocking) return bindUnits(describeStockingDay(place, stocking));
   if (place.type === 'stocked_water') return i18n.t('map.stocking.none');
   return joinFacts([describePlaceType(place.type), ...place.amenities.slice(0, MAX_AMENITY_COUNT)]);
 }

@@ -10,7 +10,7 @@ import type { CoreServices } from '../createCoreServices';
 import type { LawServices } from '../laws/createLawServices';
 import { downloadPlaces, placeSnapshotSchema } from './placeSnapshot';
 
-export interface PlaceCacheState {
+interface PlaceCacheState {
   /** Undefined until both the places and the laws that mark them are on the phone. */
   index?: PlaceIndex;
   /** When the server last confirmed the places. */
