@@ -16,6 +16,10 @@ export const dataCredits = [
     attribution: 'US Census Bureau gazetteer; centers and population from GeoNames, CC BY 4.0',
   },
   {
+    subject: 'Names of main rivers, lakes, bays, parks and summits',
+    attribution: 'Model-labeled for this app; positions are approximate',
+  },
+  {
     subject: 'Detailed map layers, where included',
     attribution:
       'US Geological Survey (1:1,000,000 data, NHD, PAD-US 3.0 and GNIS); Maine DEP lake list; US Census Bureau, with its districts via unitedstates/districts, CC0',

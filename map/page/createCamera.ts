@@ -28,6 +28,8 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
     isUserInControl = false;
     map.options.maxBounds = undefined;
     const view = resolveView(map, target, insets);
+    // Leaflet fires `zoomstart` a frame late, and its animation would undo a move made before then.
+    isZooming = view.zoom !== map.getZoom();
     map.setView(getContainerCenter(map, view, insets), view.zoom, { animate });
   }
 
@@ -56,10 +58,15 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
     container.addEventListener(eventName, handleUserInput, { capture: true, passive: true });
   }
   map.on('zoomstart zoomend', event => (isZooming = event.type === 'zoomstart'));
-  map.on('movestart moveend', event => (isMoving = event.type === 'movestart'));
-  map.on('movestart', () => (isUserMove ||= isUserInControl));
+  map.on('movestart', () => {
+    isMoving = true;
+    isUserMove ||= isUserInControl;
+  });
+  // The app may have moved the map during the drag.
+  map.on('dragend', () => (isUserInControl = isUserMove = true));
   map.on('moveend', () => {
-    if (isTargetPending) return applyTarget(false);
+    if (isTargetPending) return applyTarget(isAnimated && isMoving);
+    isMoving = false;
     if (isUserInControl) holdCurrentView();
     reportView();
     isUserMove = false;

@@ -12,6 +12,7 @@ import { createPinLayer } from './pins/createPinLayer';
 import { createPondLayer } from './pins/createPondLayer';
 import { createShapeLayer } from './pins/createShapeLayer';
 import { setFrameBudgetEnforced, waitForFrameBudget } from './frameBudget';
+import { ZOOM_SNAP } from './viewGeometry';
 
 const PAN_REDRAW_INTERVAL_MS = 250;
 
@@ -24,7 +25,7 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
   const map = L.map('map', {
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
-    zoomSnap: 0.125,
+    zoomSnap: ZOOM_SNAP,
     zoomControl: false,
     // Leaflet's own credit holds a link, which would take the web view off the page.
     attributionControl: false,

@@ -7,6 +7,8 @@ import { MAX_ZOOM, MIN_ZOOM } from '../tileFormat';
 /** Defined by `buildPage`. */
 declare const REGION_BOUNDS: BoundingBox;
 
+export const ZOOM_SNAP = 0.125;
+
 const FIT_PADDING_PIXELS = 12;
 /** A frame around a single place still shows its surroundings. */
 const MAX_FIT_ZOOM = MAX_ZOOM - 1;
@@ -17,6 +19,10 @@ function toLatLngBounds({ south, west, north, east }: BoundingBox): L.LatLngBoun
 
 function clampNumber(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
+}
+
+function snapZoom(zoom: number, maxZoom: number): number {
+  return clampNumber(Math.floor(zoom / ZOOM_SNAP) * ZOOM_SNAP, MIN_ZOOM, maxZoom);
 }
 
 /** Tiles end a little outside the region. */
@@ -45,7 +51,7 @@ export function resolveView(map: L.Map, target: CameraMessage, insets: MapInsets
   if (target.type === 'center') {
     // Leaflet has no zoom until its first view is set.
     const zoom = target.zoom ?? map.getZoom() ?? MAX_FIT_ZOOM;
-    return { center: clampToRegion(target.center), zoom: clampNumber(zoom, MIN_ZOOM, MAX_ZOOM) };
+    return { center: clampToRegion(target.center), zoom: snapZoom(zoom, MAX_ZOOM) };
   }
   const bounds = toLatLngBounds(target.bounds ?? REGION_BOUNDS);
   const box = L.bounds(
@@ -58,11 +64,10 @@ export function resolveView(map: L.Map, target: CameraMessage, insets: MapInsets
     Math.max(1, width) / box.getSize().x,
     Math.max(1, height) / box.getSize().y,
   );
-  const zoomSnap = map.options.zoomSnap ?? 1;
-  const zoom = Math.floor(Math.log2(scale) / zoomSnap) * zoomSnap;
+
   return {
     center: clampToRegion(map.unproject(box.getCenter(), 0)),
-    zoom: clampNumber(zoom, MIN_ZOOM, MAX_FIT_ZOOM),
+    zoom: snapZoom(Math.log2(scale), MAX_FIT_ZOOM),
   };
 }
 

@@ -119,3 +119,18 @@ test('a zoom sent during a zoom animation is not lost', async ({ map, page }) =>
   await expect.poll(map.getView).toMatchObject({ zoom: 12 });
   await expect(page.locator('#map')).toHaveAttribute('aria-busy', 'false');
 });
+
+test('the last of two moves in one frame wins', async ({ map, page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await map.open({ zoom: 10 });
+  const messages = [
+    { type: 'zoom', delta: 1 },
+    { type: 'center', center: offsetNorth(AUGUSTA, 5), zoom: 10 },
+  ];
+  await page.evaluate(
+    texts => texts.forEach(data => dispatchEvent(new MessageEvent('message', { data }))),
+    messages.map(message => JSON.stringify(message)),
+  );
+  const expectedCenter = { lat: expect.closeTo(messages[1].center.lat, 2) };
+  await expect.poll(map.getView).toMatchObject({ center: expectedCenter, zoom: 10 });
+});

@@ -140,8 +140,6 @@ export const paintRules: Rule[] = [
   },
   { dataLayer: 'lakes', symbolizer: createWaterSymbolizer(10) },
   createLineRule('outside', { color: palette.border, width: scaleWidth(0.9, 1.5) }),
-  // Some sources class ferry routes as local roads.
-  ...createRoadRules(['local']),
   { dataLayer: 'sea', symbolizer: createWaterSymbolizer(11) },
   createLineRule('roads', {
     kind: 'ferry',
@@ -149,5 +147,5 @@ export const paintRules: Rule[] = [
     width: scaleWidth(0.8, 1.5),
     dash: [4, 5],
   }),
-  ...createRoadRules(['state', 'us', 'interstate']),
+  ...createRoadRules(['local', 'state', 'us', 'interstate']),
 ];

@@ -27,7 +27,7 @@ function isPondPin(item: PinItem): item is MapPin {
   return isWater && 'name' in item && !item.geometry && !FLOWING_WATER_PATTERN.test(item.name);
 }
 
-function isNearLake(point: Point, { bbox, geom }: Feature, tolerance: number): boolean {
+function isNearWater(point: Point, { bbox, geom }: Feature, tolerance: number): boolean {
   const { minX, minY, maxX, maxY } = bbox;
   const boxDistance = Math.max(minX - point.x, point.x - maxX, minY - point.y, point.y - maxY);
   if (boxDistance > tolerance) return false;
@@ -38,8 +38,9 @@ function hasShoreline({ x, y }: L.Point, tiles: VisibleTile[]): boolean {
   return tiles.some(({ data, origin, scale }) => {
     const point = new Point(x, y).sub(origin).div(scale);
     const tolerance = SHORE_TOLERANCE_PIXELS / scale;
+    const waters = [...(data.get('lakes') ?? []), ...(data.get('sea') ?? [])];
     return (
-      data.get('lakes')?.some(lake => isNearLake(point, lake, tolerance)) ||
+      waters.some(water => isNearWater(point, water, tolerance)) ||
       data.get('ponds')?.some(pond => pointMinDistToPoints(point, pond.geom) < tolerance)
     );
   });

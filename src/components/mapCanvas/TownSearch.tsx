@@ -39,14 +39,12 @@ export function TownSearch({ onSelect, children }: TownSearchProps) {
           onChangeText={setQuery}
         />
       </View>
-      <Column fills>
-        <Column gap={0} fills style={isSearching && styles.hidden}>
-          {children}
-        </Column>
+      <Column gap={0} fills>
         {isSearching && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
+            style={[StyleSheet.absoluteFill, styles.overlay]}
             contentContainerStyle={styles.results}
           >
             {results.length > 0 ? (
@@ -58,6 +56,7 @@ export function TownSearch({ onSelect, children }: TownSearchProps) {
             )}
           </ScrollView>
         )}
+        {children}
       </Column>
     </>
   );
@@ -70,6 +69,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.divider,
   },
-  hidden: { display: 'none' },
+  overlay: { zIndex: 1, backgroundColor: colors.page },
   results: { padding: spacing.gutter },
 });
