@@ -47,13 +47,16 @@ const orderLineSchema = pricedLineSchema.extend({
 
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
+/** An order's status only ever moves forward through this list. */
+const orderStatuses = ['pending', 'failed', 'paid', 'refunded'] as const;
+
 export const orderSchema = z.object({
   id: z.string(),
   userId: z.string(),
   lines: z.array(orderLineSchema),
   /** Cents. */
   total: z.int(),
-  status: z.enum(['pending', 'paid', 'failed', 'refunded']),
+  status: z.enum(orderStatuses),
   paymentRef: z.string().nullable(),
   createdAt: timestampSchema,
   /** The agency's payment page, while the order is pending. */
@@ -79,4 +82,8 @@ export function formatOrderNumber(orderId: string): string {
 
 export function isRefundDue({ lines }: Pick<Order, 'lines'>): boolean {
   return lines.some(line => line.refundStatus === 'due');
+}
+
+export function hasLaterStatus(order: Order, otherOrder: Order): boolean {
+  return orderStatuses.indexOf(order.status) > orderStatuses.indexOf(otherOrder.status);
 }

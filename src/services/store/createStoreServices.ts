@@ -1,5 +1,5 @@
 import { licenseRoutes } from '../../../domain/licenses/routes';
-import type { Order } from '../../../domain/store/order';
+import { hasLaterStatus, type Order } from '../../../domain/store/order';
 import { storeRoutes } from '../../../domain/store/routes';
 import { combineSubscriptions } from '../combineSubscriptions';
 import type { CoreServices } from '../createCoreServices';
@@ -47,7 +47,8 @@ export function createStoreServices(core: CoreServices, vehicles: VehicleService
     if (order.status !== 'pending') await applySettlement(order);
     const isSameUser = core.session.state.getState().user?.id === order.userId;
     const cachedOrder = orders.getData()?.find(({ id }) => id === order.id);
-    if (isSameUser && cachedOrder?.status !== order.status) {
+    // Replies can arrive out of order.
+    if (isSameUser && (!cachedOrder || hasLaterStatus(order, cachedOrder))) {
       await orders.updateData(current => upsertRecord(current, order));
     }
   }

@@ -10,13 +10,13 @@ export function startPolling(
   { subscribeToSync }: Pick<CoreServices, 'subscribeToSync'>,
   poll: () => Promise<unknown>,
 ): Unsubscribe {
-  const runPoll = () => void poll().catch(() => {});
+  const runPoll = () => poll().catch(() => {});
   let timer: ReturnType<typeof setTimeout>;
 
   function schedulePoll(delayMs: number): void {
     timer = setTimeout(() => {
       schedulePoll(Math.min(delayMs * BACKOFF_FACTOR, MAX_DELAY_MS));
-      runPoll();
+      void runPoll();
     }, delayMs);
   }
 

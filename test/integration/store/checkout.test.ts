@@ -67,7 +67,7 @@ test('an unanswered status check keeps checking until the license arrives', asyn
 test('after a payment and a kill, the next launch completes the purchase', async ({
   services,
   device,
-  launchApp,
+  restartApp,
   line,
 }) => {
   await services.store.cart.addProducts([line.productId]);
@@ -76,7 +76,7 @@ test('after a payment and a kill, the next launch completes the purchase', async
   const [{ paymentUrl }] = await vi.waitUntil(() => device.pay.mock.lastCall, pollOptions);
   await submitPaymentPage(paymentUrl);
 
-  const { store } = await launchApp();
+  const { store } = await restartApp();
   await expect.poll(store.orderTracker.openOrders.getValue, pollOptions).toEqual([]);
   expect(store.licenses.getData()).toMatchObject([line]);
   expect(store.cart.getActiveStore().getValue()).toEqual([]);
@@ -91,4 +91,10 @@ test('payment does not start when the order id cannot be saved', async ({
   device.storage.isFull = true;
   await expect(services.store.checkout.purchaseLines([line])).rejects.toThrow(StorageError);
   expect(await buyer.listOrders()).toEqual([]);
+});
+
+test('a delayed "pending" reply does not hide a receipt', async ({ services: { store }, line }) => {
+  const { order } = await store.checkout.purchaseLines([line]);
+  await store.orderTracker.recordOrder({ ...order, status: 'pending' });
+  expect(store.orders.getData()).toMatchObject([{ status: 'paid' }]);
 });

@@ -3,15 +3,15 @@ import { insertAccount } from '../../factories/accounts';
 import { buildLicense, insertLicense } from '../../factories/store';
 import { test } from './phoneTest';
 
-test('a guest’s cart survives a restart and sign-in', async ({ launchApp, account }) => {
-  await (await launchApp()).store.cart.addProducts(['fishing']);
-  const { session, store } = await launchApp();
+test('a guest’s cart survives a restart and sign-in', async ({ restartApp, account }) => {
+  await (await restartApp()).store.cart.addProducts(['fishing']);
+  const { session, store } = await restartApp();
   await session.signIn(account);
   expect(store.cart.getActiveStore().getValue()).toEqual(['fishing']);
 });
 
-test('a cart never passes to the next guest or user', async ({ backend, launchApp, account }) => {
-  const { session, store } = await launchApp();
+test('a cart never passes to the next guest or user', async ({ backend, restartApp, account }) => {
+  const { session, store } = await restartApp();
   await store.cart.addProducts(['fishing']);
   await session.signIn(account);
   await session.signOut();
@@ -44,9 +44,9 @@ test('a wallet reply that arrives after another user signs in is discarded', asy
 test('a wallet of 3,000 licenses opens after a restart', async ({
   backend,
   services,
-  launchApp,
+  restartApp,
 }) => {
   backend.faultProxy.setFault({ kind: 'fail' });
   await services.store.licenses.updateData(() => Array(3000).fill(buildLicense()));
-  expect((await launchApp()).store.licenses.getData()).toHaveLength(3000);
+  expect((await restartApp()).store.licenses.getData()).toHaveLength(3000);
 });

@@ -1,7 +1,7 @@
 import { expect, vi } from 'vitest';
-import { insertAccount } from '../../factories/accounts';
 import { insertProduct } from '../../factories/store';
 import { boatRegistrationProduct, insertVehicle } from '../../factories/vehicles';
+import { signUpWithProfile } from '../../support/describeContract';
 import { test as phoneTest, pollOptions } from './phoneTest';
 
 function listFireTimes(device) {
@@ -12,7 +12,7 @@ const test = phoneTest.extend({
   account: async ({ backend, device }, provide) => {
     backend.setTime('2027-06-01T16:00:00Z');
     device.getCurrentTime = backend.context.getCurrentTime;
-    await provide(await insertAccount(backend.context));
+    await provide(await signUpWithProfile(backend));
   },
   boat: async ({ backend, account, device, services }, provide) => {
     const boat = await insertVehicle(backend.context, account, { expires: '2027-06-30' });
