@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Column } from './Column';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 
 interface RecordCardProps {
   icon: IconName;
+  iconFill?: string;
   title: string;
   subtitle: string;
   facts?: string[];
@@ -22,6 +24,7 @@ interface RecordCardProps {
 /** The card for anything a user holds: a license, harvest, observation, vehicle or registration. */
 export function RecordCard({
   icon,
+  iconFill,
   title,
   subtitle,
   facts = [],
@@ -33,25 +36,27 @@ export function RecordCard({
   return (
     <Card edge={status.tone} onPress={onPress}>
       <Row gap={12}>
-        <IconDisc icon={icon} />
+        <IconDisc icon={icon} fill={iconFill} />
         <Column gap={0} fills>
           <Text variant="cardTitle">{title}</Text>
           <Text variant="caption">{subtitle}</Text>
         </Column>
         {onPress && <Icon name="chevron-right" color="hint" />}
       </Row>
-      {facts.length > 0 && (
-        <Row gap={6} wraps>
+      <Row isSpread wraps>
+        <Row gap={6} wraps style={styles.badges}>
+          <Badge {...status} />
           {facts.map(fact => (
             <Badge key={fact} label={fact} />
           ))}
         </Row>
-      )}
-      <Row isSpread wraps>
-        <Badge {...status} />
         {number ? <Text variant="label">{number}</Text> : null}
       </Row>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flexShrink: 1 },
+});
