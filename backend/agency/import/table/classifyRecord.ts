@@ -7,10 +7,11 @@ const DATE_OR_LONGITUDE_PATTERN = /\d[-/.]\w+[-/.]\d|\d, \d{4}|^-\d{2,3}[.,]\d+$
 /** A label such as "Total" or "Kennebec Total", with sums and little else. */
 function isTotalsRow(filledCells: string[], headerCount: number): boolean {
   if (!filledCells.some(cell => TOTAL_LABEL_PATTERN.test(cell))) return false;
+  const labelCount = filledCells.filter(cell => /^\p{L}/u.test(cell)).length;
+  if (labelCount === 1 && /^(grand )?totals?:?$/i.test(filledCells[0] ?? '')) return true;
   // A shop named "Total Outdoors", or a stocking with the note "500 total".
   if (filledCells.some(cell => DATE_OR_LONGITUDE_PATTERN.test(cell))) return false;
 
-  const labelCount = filledCells.filter(cell => /^\p{L}/u.test(cell)).length;
   const hasSums = filledCells.length > labelCount;
   return labelCount === 1 || (labelCount === 2 && hasSums && filledCells.length < headerCount);
 }

@@ -23,6 +23,7 @@ const savedForms = {
   'UTF-16 and tabs': Buffer.from(`\uFEFF${HEADER}\r\n${ROW}`.replaceAll(',', '\t'), 'utf16le'),
   'semicolons and decimal commas': `${HEADER}\n${ROW}`.replaceAll(',', ';').replaceAll('.', ','),
   'a note that mentions a total': `${HEADER},Note\n${ROW},two loads in total`,
+  'totals under every numeric column': `${HEADER}\n${ROW}\nTOTAL,,,,1200,9,44.31,-69.78`,
   'CR line ends': `${HEADER}\r${ROW}\r`,
   'a title, empty rows, totals and a footnote': `Stocking report, spring\n\n${HEADER}\n,,,\n${ROW}\n${HEADER}\nTotal,,,,1200\n\nPrinted May 1`,
   'typed values': `${HEADER}\n4/5/27, test  p ,AUGUSTA,bkt,"1,200",8-10",44.31,-69.78`,
