@@ -78,18 +78,16 @@ test('the field receipt shows offline after a restart, with the nearest station'
   backend,
   page,
 }) => {
-  await insertPlace(backend.context);
   await insertPlace(backend.context, { type: 'tagging_station', name: 'Far Store', ...TRUCK });
   await insertPlace(backend.context, { type: 'tagging_station', name: 'Corner Store' });
   const { permit } = await openAsHunter(app, backend);
-  await expect(app.getText('Test Pond')).toBeVisible();
-  await app.goOffline();
+  backend.faultProxy.setFault({ kind: 'fail', requestPattern: 'POST /tags' });
   await submitTag(app, page);
-  await expect(app.getText('Queued, not confirmed yet')).toBeVisible();
+  await expect(app.getText('Corner Store')).toBeVisible();
 
+  await app.goOffline();
   await app.restart();
-  await openMyHarvests(app);
-  await app.pressButton(/^Tom.*Queued/);
+  await app.pressButton(/^Show field receipt/);
   const expectedTexts = [
     'not a confirmation',
     permit.holderName,
@@ -99,6 +97,19 @@ test('the field receipt shows offline after a restart, with the nearest station'
     'Corner Store',
   ];
   for (const text of expectedTexts) await expect(app.getText(text)).toBeVisible();
+});
+
+test('My harvests lists queued and confirmed tags offline', async ({ app, backend, page }) => {
+  await openAsHunter(app, backend);
+  await submitTag(app, page);
+  await expect(app.getText(/^Tag confirmed$/)).toBeVisible();
+  await app.goOffline();
+  await app.restart();
+  await submitTag(app, page);
+  await expect(app.getText('Queued, not confirmed yet')).toBeVisible();
+  await app.pressButton('Back');
+  await openMyHarvests(app);
+  await expect(page.getByRole('button', { name: /^Tom/ })).toHaveText([/Queued/, /Confirmed/]);
 });
 
 test('pressing Submit twice tags one bird', async ({ app, backend, page }) => {

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { insertAccount } from '../factories/accounts';
-import { expect, test } from '../support/browserTest';
+import { test } from '../support/browserTest';
 import {
   choosePhotos,
   chooseSpecies,
@@ -51,7 +51,9 @@ test('viewing a sent observation', async ({ app, backend, page }) => {
   await openMyObservations(app);
   await app.pressButton(/^Common loon/);
   await captureScreen(page, 'science-observation');
+  await app.pressButton('Back');
   await app.goOffline();
+  await app.pressButton(/^Common loon/);
   await captureScreen(page, 'science-observation-offline');
 });
 

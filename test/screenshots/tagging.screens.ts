@@ -14,6 +14,7 @@ test('tagging without signal', async ({ app, backend, page }) => {
   await app.pressButton('Increase weight in pounds');
   await app.goOffline();
   await app.pressButton('Review tag');
+  await expect(page.getByRole('button', { name: 'Submit tag' })).toBeEnabled();
   await captureScreen(page, 'tagging-review');
   await app.pressButton('Submit tag');
   await expect(app.getText('Queued, not confirmed yet')).toBeVisible();

@@ -60,7 +60,7 @@ export function PositionField({ editor, error }: PositionFieldProps) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { position } = editor.draft;
   return (
-    <Field label={t('outbox.position.label')} hint={t('outbox.position.privacy')} error={error}>
+    <Field label={t('outbox.position.label')} error={error}>
       <Card style={styles.card}>
         <Column gap={8} aria-live="polite">
           {position ? (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getCircleBox } from '../../../domain/geo/boundingBox';
 import type { Position } from '../../../domain/geo/position';
 import { radii } from '../../theme';
 import { CenterPin } from '../mapCanvas/CenterPin';
-import { getRingBounds } from '../mapCanvas/mapBounds';
 import { MapCanvas } from '../mapCanvas/MapCanvas';
 
 const RADIUS_KM = 3;
@@ -14,7 +14,7 @@ export function PositionMap({ position }: { position: Position }) {
   return (
     <View style={styles.frame}>
       <MapCanvas
-        frame={getRingBounds({ center: position, radiusKm: RADIUS_KM })}
+        frame={getCircleBox(position, RADIUS_KM)}
         isInteractive={false}
         accessibilityLabel={t('outbox.position.mapLabel')}
       />

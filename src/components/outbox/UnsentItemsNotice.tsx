@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { useServices } from '../../hooks/useServices';
+import { describeOutboxItem } from '../../services/field/outbox/describeOutboxItem';
 import type { OutboxItem } from '../../services/field/outbox/outboxItem';
+import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+import { RowGroup } from '../common/RowGroup';
 import { QueuedItemsNotice } from './QueuedItemsNotice';
 
 const reviewLinks = {
@@ -32,11 +35,36 @@ function AttentionNotice({ kind }: Pick<OutboxItem, 'kind'>) {
   );
 }
 
+/** Lets a hunter show a warden the receipt of a queued tag with one tap. */
+function FieldReceiptLinks() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queuedTags = usePersistedValue(useServices().field.outbox.store).filter(
+    item => item.kind === 'tag' && item.status === 'queued',
+  );
+  if (queuedTags.length === 0) return null;
+  return (
+    <RowGroup>
+      {queuedTags.map(item => (
+        <ListRow
+          key={item.body.id}
+          icon="receipt-text-outline"
+          iconColor="caution"
+          label={t('outbox.showReceipt')}
+          description={describeOutboxItem(item)}
+          onPress={() => navigation.navigate('TagDetail', { tagId: item.body.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function UnsentItemsNotice() {
   return (
     <>
       <AttentionNotice kind="tag" />
       <QueuedItemsNotice />
+      <FieldReceiptLinks />
       <AttentionNotice kind="observation" />
     </>
   );

@@ -20,7 +20,7 @@ import { findFieldError } from '../fieldRecords/findFieldError';
 import { PositionField } from '../fieldRecords/PositionField';
 import { StepperField } from '../fieldRecords/StepperField';
 import type { DraftEditor } from '../fieldRecords/useDraft';
-import { ViolationSummary } from '../fieldRecords/ViolationSummary';
+import { SubmitNote } from '../fieldRecords/SubmitNote';
 import { photoMutationKey, PhotoField } from './PhotoField';
 import { ProjectField } from './ProjectField';
 import { SpeciesField } from './SpeciesField';
@@ -52,7 +52,7 @@ export function ObservationForm({ editor, onSubmitted }: ObservationFormProps) {
   const footer = (
     <>
       <ErrorNotice error={submission.error} />
-      <ViolationSummary
+      <SubmitNote
         violations={violations}
         fieldLabels={t('science.fields', { returnObjects: true })}
       />

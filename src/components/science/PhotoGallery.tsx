@@ -15,7 +15,7 @@ function FullPhoto({ photo, index }: { photo: PhotoReference; index: number }) {
   const { t } = useTranslation();
   const thumbnail = usePhotoUri(photo, 'thumbnail');
   const fullPhoto = usePhotoUri(photo, 'full');
-  const uri = fullPhoto.data ?? thumbnail.data;
+  const uri = fullPhoto.uri ?? thumbnail.uri;
   const label = t('science.photos.label', { number: index + 1 });
   return (
     <>

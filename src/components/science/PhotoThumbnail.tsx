@@ -13,7 +13,7 @@ interface PhotoThumbnailProps {
 
 export function PhotoThumbnail({ photo, index, width = '100%' }: PhotoThumbnailProps) {
   const { t } = useTranslation();
-  const { data: uri, isError } = usePhotoUri(photo, 'thumbnail');
+  const { uri, isError } = usePhotoUri(photo, 'thumbnail');
   return (
     <View style={[styles.frame, { width }]}>
       {uri ? (

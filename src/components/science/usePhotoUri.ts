@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { scienceRoutes } from '../../../domain/science/routes';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { ApiError } from '../../services/api/ApiError';
 import type { ApiClient } from '../../services/api/createApiClient';
@@ -23,11 +23,13 @@ async function downloadPhoto(api: ApiClient, id: string): Promise<string> {
 
 /** An `<Image>` URI: the file on the phone until the photo is sent, then the server's copy. */
 export function usePhotoUri({ id, fileName }: PhotoReference, variant: 'thumbnail' | 'full') {
-  const { api, device, field } = useServices();
-  // Part of the key, so that a download that failed offline is repeated on reconnect.
-  const isOnline = useIsOnline();
-  return useQuery({
-    queryKey: ['photo', id, fileName, variant, isOnline],
+  const { api, device, field, subscribeToSync } = useServices();
+  const {
+    data: uri,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['photo', id, fileName, variant],
     staleTime: Infinity,
     gcTime: 0,
     placeholderData: keepPreviousData,
@@ -37,4 +39,9 @@ export function usePhotoUri({ id, fileName }: PhotoReference, variant: 'thumbnai
       return variant === 'full' ? downloadPhoto(api, id) : field.thumbnails.loadThumbnail(id);
     },
   });
+  useEffect(
+    () => (isError ? subscribeToSync(refetch) : undefined),
+    [isError, refetch, subscribeToSync],
+  );
+  return { uri, isError };
 }

@@ -14,7 +14,7 @@ import { findFieldError } from '../fieldRecords/findFieldError';
 import { PositionField } from '../fieldRecords/PositionField';
 import { StepperField } from '../fieldRecords/StepperField';
 import type { DraftEditor } from '../fieldRecords/useDraft';
-import { ViolationSummary } from '../fieldRecords/ViolationSummary';
+import { SubmitNote } from '../fieldRecords/SubmitNote';
 import { BirdField } from './BirdField';
 import { PermitField } from './PermitField';
 import { TagReviewSheet } from './TagReviewSheet';
@@ -55,7 +55,7 @@ export function TagForm({ editor, onSubmitted }: TagFormProps) {
 
   const footer = (
     <>
-      <ViolationSummary
+      <SubmitNote
         violations={violations}
         fieldLabels={t('tagging.fields', { returnObjects: true })}
       />

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { License } from '../../../domain/licenses/license';
@@ -12,6 +13,9 @@ import { Text } from '../common/Text';
 import { TagFacts } from './TagFacts';
 import { TurkeyDrawing } from './TurkeyDrawing';
 
+/** Submit appears where Review was, so a double tap on Review would otherwise file the tag. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 interface TagReviewSheetProps {
   tag: TagSubmission;
   license: License | undefined;
@@ -23,6 +27,12 @@ export function TagReviewSheet({ tag, license, onSubmit, onClose }: TagReviewShe
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const submission = useMutation({ mutationFn: () => onSubmit(tag) });
+  const [canSubmit, setCanSubmit] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanSubmit(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const footer = (
     <>
       <ErrorNotice error={submission.error} />
@@ -37,6 +47,7 @@ export function TagReviewSheet({ tag, license, onSubmit, onClose }: TagReviewShe
           label={t('tagging.review.submit')}
           icon="tag-check-outline"
           size="large"
+          disabled={!canSubmit}
           isBusy={submission.isPending}
           onPress={() => submission.mutate()}
           style={styles.filling}

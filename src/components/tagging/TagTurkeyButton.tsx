@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sumRemainingTags } from '../../../domain/tags/turkeyPermits';
+import { usePersistedValue } from '../../hooks/usePersistedValue';
+import { useServices } from '../../hooks/useServices';
 import { useTurkeyPermits } from '../../hooks/useTurkeyPermits';
 import { joinFacts } from '../../i18n/describePlace';
 import { Column } from '../common/Column';
@@ -17,6 +19,8 @@ export function TagTurkeyButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const activePermits = useTurkeyPermits().permits.filter(permit => permit.isActive);
+  const drafts = usePersistedValue(useServices().field.tagging.drafts.store);
+  const hasDraft = drafts.some(draft => draft.isEdited && !draft.correctedId);
   if (activePermits.length === 0) return null;
 
   const remainingTagCount = sumRemainingTags(activePermits);
@@ -34,6 +38,11 @@ export function TagTurkeyButton() {
             remainingTagCount !== 0 && t('tagging.worksOffline'),
           ])}
         </Text>
+        {hasDraft && (
+          <Text variant="label" color="caution">
+            {t('tagging.hasDraft')}
+          </Text>
+        )}
       </Column>
       <Icon name="chevron-right" size={24} color="positive" />
     </Touchable>

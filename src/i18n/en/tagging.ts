@@ -5,6 +5,7 @@ export const tagging = {
   tagsLeft_one: '1 tag left',
   tagsLeft_other: '{{count}} tags left',
   noLimit: 'No limit',
+  hasDraft: 'You have a draft that is not submitted',
   worksOffline: 'Works with no signal',
   fields: {
     licenseId: 'Permit',
@@ -26,7 +27,7 @@ export const tagging = {
     open: 'Review tag',
     title: 'Is this right?',
     message: 'A tag cannot be changed once the agency confirms it.',
-    offlineMessage: 'No signal. Your tag will be saved on this phone and sent when you have one.',
+    offlineMessage: 'You are offline. Your tag will wait on this phone until you have signal.',
     submit: 'Submit tag',
     edit: 'Edit',
   },

@@ -70,13 +70,19 @@ export function createFieldServices(
   }
 
   /** A failed observation is on the server if only its replies were lost. A replay completes it. */
-  async function syncObservations(): Promise<void> {
-    await observations.prefetch();
-    const sentIds = new Set(observations.getData()?.map(({ id }) => id));
+  function replayFailedItems(sentIds: string[]): void {
     for (const { status, body } of outbox.getItems()) {
       // If the disk is full, the next sync repeats this.
-      if (status === 'failed' && sentIds.has(body.id)) sender.retryItem(body.id).catch(() => {});
+      if (status === 'failed' && sentIds.includes(body.id))
+        sender.retryItem(body.id).catch(() => {});
     }
+  }
+
+  async function syncObservations(): Promise<void> {
+    await observations.prefetch();
+    const sentObservations = observations.getData() ?? [];
+    replayFailedItems(sentObservations.map(({ id }) => id));
+    await thumbnails.prefetchThumbnails(sentObservations.flatMap(({ photoIds }) => photoIds));
   }
 
   return {

@@ -228,6 +228,13 @@ test('a discarded correction leaves the photos for the next one', async ({
   ]);
 });
 
+test('a second phone saves the thumbnails at launch', async ({ phone, startPhone }) => {
+  await phone.submitObservation({ photoCount: 2 });
+  await phone.waitUntilIdle();
+  const secondPhone = await startPhone();
+  await expect.poll(() => listThumbnailKeys(secondPhone), { timeout: 15_000 }).toHaveLength(2);
+});
+
 test('joining a project saves the species for use offline', async ({ phone }) => {
   await phone.field.joinProject('lake-birds');
   phone.setOnline(false);

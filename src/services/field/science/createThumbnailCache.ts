@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { scienceRoutes } from '../../../../domain/science/routes';
 import type { CoreServices } from '../../createCoreServices';
 
+/** Older thumbnails are downloaded when they are first shown. */
+const MAX_PREFETCH_COUNT = 60;
+
 export type ThumbnailCache = ReturnType<typeof createThumbnailCache>;
 
 function getFileKey(photoId: string): string {
@@ -29,25 +32,39 @@ export function createThumbnailCache({ api, device, persistence }: CoreServices)
     }
   }
 
+  async function downloadThumbnail(photoId: string): Promise<string> {
+    const params = { id: photoId };
+    const { thumbnailUri } = await api.call(scienceRoutes.getThumbnail, { params });
+    await saveThumbnail(photoId, thumbnailUri);
+    return thumbnailUri;
+  }
+
+  async function listPhotoIds(): Promise<string[]> {
+    await photoIdIndex.waitUntilLoaded();
+    return photoIdIndex.getValue();
+  }
+
   return {
     saveThumbnail,
+    listPhotoIds,
 
     async loadThumbnail(photoId: string): Promise<string> {
-      const savedUri = await device.files.getItem(getFileKey(photoId));
-      if (savedUri) return savedUri;
-      const params = { id: photoId };
-      const { thumbnailUri } = await api.call(scienceRoutes.getThumbnail, { params });
-      await saveThumbnail(photoId, thumbnailUri);
-      return thumbnailUri;
+      return (await device.files.getItem(getFileKey(photoId))) ?? downloadThumbnail(photoId);
+    },
+
+    /** For photos sent from another phone. `photoIds` is latest first. Never rejects. */
+    async prefetchThumbnails(photoIds: string[]): Promise<void> {
+      const savedIds = new Set(await listPhotoIds());
+      const missingIds = photoIds.slice(0, MAX_PREFETCH_COUNT).filter(id => !savedIds.has(id));
+      try {
+        for (const photoId of missingIds) await downloadThumbnail(photoId);
+      } catch {
+        // The next sync continues from here.
+      }
     },
 
     async removeThumbnails(photoIds: string[]): Promise<void> {
       await Promise.all(photoIds.map(photoId => device.files.removeItem(getFileKey(photoId))));
-    },
-
-    async listPhotoIds(): Promise<string[]> {
-      await photoIdIndex.waitUntilLoaded();
-      return photoIdIndex.getValue();
     },
   };
 }

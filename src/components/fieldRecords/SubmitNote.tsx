@@ -3,17 +3,23 @@ import { describeViolation } from '../../../domain/rules/describeViolation';
 import type { Violation } from '../../../domain/rules/violation';
 import { Text } from '../common/Text';
 
-interface ViolationSummaryProps {
+interface SubmitNoteProps {
   violations: Violation[];
   /** By field name, in the form's order. */
   fieldLabels: Record<string, string>;
 }
 
-/** Names the fields at fault beside the submit button, since they may be scrolled out of view. */
-export function ViolationSummary({ violations, fieldLabels }: ViolationSummaryProps) {
+/** Stays in view above the submit button: the fields at fault, or else the privacy statement. */
+export function SubmitNote({ violations, fieldLabels }: SubmitNoteProps) {
   const { t } = useTranslation();
   const [firstViolation] = violations;
-  if (!firstViolation) return null;
+  if (!firstViolation) {
+    return (
+      <Text variant="caption" isCentered maxFontSizeMultiplier={1.3}>
+        {t('outbox.position.privacy')}
+      </Text>
+    );
+  }
 
   const labels = Object.entries(fieldLabels)
     .filter(([name]) => violations.some(({ field }) => field === name))
