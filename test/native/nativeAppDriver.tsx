@@ -8,9 +8,11 @@ export const waitOptions = { timeout: 60_000 };
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../index.js');
-export const [registeredAppName, getRootComponent] = registerComponent.mock.calls[0];
+const [appName, getRootComponent] = registerComponent.mock.calls[0];
 
-export async function waitUntilLoaded() {
+export const registeredAppName = appName;
+
+async function waitUntilLoaded() {
   const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
   await waitFor(() => {
     expect(client.isFetching() + client.isMutating()).toBe(0);

@@ -40,6 +40,23 @@ async function runUserScenario({ sendDuplicated }, { token }, { products, course
   await sendDuplicated(`DELETE /registrations/${registrations[0].id}`, { token });
 }
 
+function createFaultInjector(deployment, servers) {
+  // A server exits if it loses its connection while it migrates, so the faults must not overlap.
+  const runExclusively = pLimit(1);
+
+  async function killAndReplaceServer() {
+    await servers.shift().sendSignal('SIGKILL');
+    servers.push(await deployment.startServer());
+  }
+
+  return async (attemptNumber: number) => {
+    if (attemptNumber === KILL_AT_ATTEMPT) await runExclusively(killAndReplaceServer);
+    if (attemptNumber % ATTEMPTS_BETWEEN_DISCONNECTS === 0) {
+      await runExclusively(deployment.terminateConnections);
+    }
+  };
+}
+
 /** The distinct outcomes among all users, and the state of the course. */
 async function queryOutcome(db) {
   const users = await sql`
@@ -78,21 +95,14 @@ test(
       await insertProduct(context, huntingLicenseProduct),
       await insertProduct(context, turkeyPermitProduct),
     ];
-    const client = createFailoverClient(servers, async attemptNumber => {
-      if (attemptNumber % ATTEMPTS_BETWEEN_DISCONNECTS === 0)
-        await deployment.terminateConnections();
-      if (attemptNumber === KILL_AT_ATTEMPT) {
-        await servers.shift().sendSignal('SIGKILL');
-        servers.push(await deployment.startServer());
-      }
-    });
+    const client = createFailoverClient(servers, createFaultInjector(deployment, servers));
 
     await limitConcurrency.map(accounts, account =>
       runUserScenario(client, account, { products, course }),
     );
 
     expect(client.counts.unavailable).toBeGreaterThan(0);
-    // Polling rides out a connection that the last disconnect has just terminated.
+    // The first query can fail on a connection that the last disconnect terminated.
     await expect
       .poll(() => queryOutcome(context.db), pollOptions)
       .toEqual({
