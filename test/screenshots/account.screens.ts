@@ -1,12 +1,11 @@
-import { residentLogin, TEST_PASSWORD } from '../../dev/sample/testLogins';
+import { TEST_PASSWORD } from '../../dev/sample/testLogins';
 import { insertCustomerRecord } from '../factories/accounts';
 import { getField, queueUnsentTag } from '../support/accountFlows';
 import { expect, test } from '../support/browserTest';
+import { logInAsResident } from '../support/logInAsResident';
 import { captureScreen } from './captureScreen';
 
 test.use({ hasSample: true });
-
-const login = { email: residentLogin.email, password: TEST_PASSWORD };
 
 test('guest', async ({ app, page }) => {
   await app.open();
@@ -51,7 +50,7 @@ test('guest', async ({ app, page }) => {
 
 test('signed in', async ({ app, backend, page }) => {
   const { customerId } = await insertCustomerRecord(backend.context);
-  const { body: session } = await backend.sendRequest('POST /auth/login', { body: login });
+  const session = await logInAsResident(backend);
   await app.open({ session });
   backend.faultProxy.setFault({ kind: 'fail', requestPattern: 'POST /tags' });
   await queueUnsentTag(app, page);

@@ -1,12 +1,10 @@
 import { cancelCourse } from '../../backend/modules/courses/cancelCourse';
-import { residentLogin, TEST_PASSWORD } from '../../dev/sample/testLogins';
 import { insertAccount } from '../factories/accounts';
 import { expect, test } from '../support/browserTest';
+import { logInAsResident } from '../support/logInAsResident';
 import { captureScreen } from './captureScreen';
 
 test.use({ hasSample: true });
-
-const login = { email: residentLogin.email, password: TEST_PASSWORD };
 
 test('guest', async ({ app, page }) => {
   await app.open({ location: 'ask' });
@@ -32,7 +30,7 @@ test('new account', async ({ app, backend, page }) => {
 });
 
 test('resident', async ({ app, backend, page }) => {
-  const { body: session } = await backend.sendRequest('POST /auth/login', { body: login });
+  const session = await logInAsResident(backend);
   await app.open({ session });
   await app.openTab('Account');
   await app.pressButton(/^My registrations/);

@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   filled: { backgroundColor: colors.deepGreen },
-  drawing: { height: 150, marginBottom: -28 },
+  drawing: { height: 150, marginBottom: -16 },
   content: { padding: spacing.cardPadding },
 });
