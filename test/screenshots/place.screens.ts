@@ -19,7 +19,7 @@ test('stocked waters', async ({ app, page }) => {
   await openPlaceByName(page, app, 'Maranacook Lake');
   await captureScreen(page, 'place-stocked');
   await captureSection(page, 'Stocking', 'place-stocking-history');
-  await captureSection(page, 'Sun today', 'place-nearby');
+  await captureSection(page, 'Sunrise and sunset', 'place-nearby');
   await app.pressButton('Show on map');
   await captureScreen(page, 'place-map');
   await app.restart();

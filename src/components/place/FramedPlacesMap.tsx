@@ -11,6 +11,12 @@ import { useOpenPlace } from '../map/useOpenPlace';
 import { getPlacesBounds } from '../mapCanvas/mapBounds';
 import { MapCanvas, type MapCanvasHandle } from '../mapCanvas/MapCanvas';
 
+const BUTTON_GAP = 6;
+const buttonsSize = {
+  width: spacing.mapInset + sizes.touchTarget,
+  height: spacing.mapInset + 3 * sizes.touchTarget + 2 * BUTTON_GAP,
+};
+
 interface FramedPlacesMapProps {
   /** What the map shows, for screen readers. */
   name: string;
@@ -38,10 +44,11 @@ export function FramedPlacesMap(props: FramedPlacesMapProps) {
         userFix={origin?.source === 'device' ? origin : null}
         frame={getPlacesBounds(framedPins)}
         insets={{ right: sizes.touchTarget }}
+        controlSize={buttonsSize}
         accessibilityLabel={t('placeDetail.map.label', { name })}
         onPinPress={id => (id === selectedPlaceId ? onSelectedPress?.() : openPlace(id))}
       />
-      <Column gap={6} style={styles.buttons}>
+      <Column gap={BUTTON_GAP} style={styles.buttons}>
         <IconButton
           icon="plus"
           label={t('mapCanvas.zoomIn')}

@@ -40,9 +40,7 @@ export function PlaceHero({ match, origin }: { match: PlaceMatch; origin: Origin
             {describePlaceType(place.type)}
           </Text>
         </Row>
-        <Text variant="title" role="heading">
-          {place.name}
-        </Text>
+        <Text variant="title">{place.name}</Text>
         {locality ? <Text variant="supporting">{locality}</Text> : null}
         {origin ? (
           <Row gap={6}>

@@ -64,10 +64,10 @@ export const placeDetail = {
     boundaryNote: 'The boundary on the map is approximate. Follow posted signs.',
   },
   daylight: {
-    title: 'Sun today',
+    title: 'Sunrise and sunset',
     sunrise: 'Sunrise',
     sunset: 'Sunset',
-    duration: '{{hours}} h {{minutes}} min of daylight · {{region}} time',
+    duration: '{{hours}} h {{minutes}} min of daylight today · {{region}} time',
   },
   nearby: {
     launches: 'Nearest launches',

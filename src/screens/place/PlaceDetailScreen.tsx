@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getDestination } from '../../../domain/placeDetail/getDestination';
 import { placeProfiles } from '../../../domain/placeDetail/placeProfiles';
 import { CacheStatus } from '../../components/common/CacheStatus';
@@ -17,7 +16,6 @@ import { useMarkStockingSeen } from '../../components/savedWaters/useMarkStockin
 import type { RootScreenProps } from '../../navigation/ScreenRegistry';
 
 export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
-  const { t } = useTranslation();
   const { placeId } = route.params;
   const { state, origin, match, specialLaws, lawStatus } = usePlaceDetail(placeId);
   useMarkStockingSeen(placeId);
@@ -32,7 +30,7 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
   const destination = getDestination(place, origin);
   return (
     <Screen
-      title={t('placeDetail.title')}
+      title={place.name}
       banner={<PlaceHero match={match} origin={origin} />}
       onRefresh={state.refresh}
     >
