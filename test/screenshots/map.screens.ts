@@ -8,7 +8,7 @@ const BOSTON = { lat: 42.36, lng: -71.06 };
 async function openMap({ app, page }, settings = {}) {
   await app.open(settings);
   await app.openTab('Map');
-  await page.frameLocator('iframe[title="Map"]').getByText('OpenStreetMap').waitFor();
+  await page.frameLocator('iframe[title="Map"]').locator('#map[aria-busy="false"]').waitFor();
 }
 
 test('map, filters, list and search', async ({ app, page }) => {

@@ -8,6 +8,14 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import type { MapResults } from './useMapResults';
 
+const BUTTON_GAP = 6;
+
+/** The top right corner that the three round buttons cover. */
+export const mapButtonsSize = {
+  width: sizes.touchTarget + spacing.mapInset,
+  height: 3 * (sizes.touchTarget + BUTTON_GAP),
+};
+
 /** The controls over the open part of the map, between the chips and the tray. */
 export function MapButtons({ results: { area, origin } }: { results: MapResults }) {
   const { t } = useTranslation();
@@ -24,7 +32,7 @@ export function MapButtons({ results: { area, origin } }: { results: MapResults 
           </Touchable>
         )}
       </View>
-      <Column gap={6}>
+      <Column gap={BUTTON_GAP}>
         <IconButton
           icon="plus"
           label={t('mapCanvas.zoomIn')}

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { MapInsets } from '../../../map/protocol';
 import { MapCanvas } from '../mapCanvas/MapCanvas';
 import { convertToPin } from './convertToPin';
+import { mapButtonsSize } from './MapButtons';
 import { useMapChoices } from './useMapChoices';
 import type { MapResults } from './useMapResults';
 import { useOpenPlace } from './useOpenPlace';
@@ -30,6 +31,7 @@ export function ResultMap({ results, selectedPlaceId, insets, isCovered }: Resul
         ring={area.center && { center: area.center, radiusKm }}
         frame={area.frame}
         insets={insets}
+        controlSize={mapButtonsSize}
         onPinPress={openPlace}
         onMapPress={() => Keyboard.dismiss()}
         onViewChange={area.recordViewChange}
