@@ -8,7 +8,7 @@ export const productKinds = ['license', 'permit', 'registration'] as const;
 /** A `combination` product is listed under both `fish` and `hunt`. */
 export const productActivities = ['fish', 'hunt', 'combination', 'trap', 'boat', 'ride'] as const;
 
-export const productResidencies = [...residencies, 'any'] as const;
+const productResidencies = [...residencies, 'any'] as const;
 
 /** The `species` of a permit that covers turkey tags. */
 export const TURKEY_SPECIES = 'turkey';

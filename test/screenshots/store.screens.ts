@@ -1,5 +1,5 @@
 import { insertAccount } from '../factories/accounts';
-import { insertLicense } from '../factories/store';
+import { insertLicense, insertProduct } from '../factories/store';
 import { test } from '../support/browserTest';
 import { createPurchaseDriver } from '../support/createPurchaseDriver';
 import { logInAsResident } from '../support/logInAsResident';
@@ -50,6 +50,9 @@ test('the resident’s wallet', async ({ app, page, backend }) => {
   await captureScreen(page, 'wallet-on-home');
   await app.pressButton('Buy a license');
   await captureScreen(page, 'store');
+  await app.pressButton(/^Resident Combination License/);
+  await captureScreen(page, 'store-overlap');
+  await app.pressButton('Back');
   await app.pressButton(/^Resident Fishing License/);
   await captureScreen(page, 'store-product');
   await app.pressButton('Add to cart');
@@ -93,4 +96,11 @@ test('unusual orders and licenses', async ({ app, page, backend }) => {
   await captureScreen(page, 'store-orders');
   await app.pressButton(/refund due/);
   await captureScreen(page, 'store-refund-due');
+});
+
+test('the test payment page', async ({ page, backend }) => {
+  const buyer = createPurchaseDriver(backend, await insertAccount(backend.context));
+  const order = await buyer.placeOrder({ productId: (await insertProduct(backend.context)).id });
+  await page.goto(order.paymentUrl);
+  await page.screenshot({ path: 'out/screenshots/store-payment-page.png' });
 });

@@ -4,6 +4,7 @@ import { propulsions, vehicleTypes, type VehicleDetails } from '../../../domain/
 import type { VehicleFormValues } from '../../../domain/vehicles/vehicleForm';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormTextField } from '../form/FormTextField';
+import { getNextFieldProps } from '../form/getNextFieldProps';
 import { getSerialLabel, vehicleIcons } from './describeVehicle';
 
 interface VehicleFieldsProps {
@@ -15,12 +16,7 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
   const isBoat = type === 'boat';
-  const nameProps = {
-    control,
-    autoCapitalize: 'words',
-    autoCorrect: false,
-    enterKeyHint: 'next',
-  } as const;
+  const nameProps = { control, autoCapitalize: 'words', autoCorrect: false } as const;
   return (
     <>
       <FormChoiceField
@@ -37,13 +33,13 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
         {...nameProps}
         name="make"
         label={t('vehicles.fields.make')}
-        onSubmitEditing={() => form.setFocus('model')}
+        {...getNextFieldProps(form, 'model')}
       />
       <FormTextField
         {...nameProps}
         name="model"
         label={t('vehicles.fields.model')}
-        onSubmitEditing={() => form.setFocus('year')}
+        {...getNextFieldProps(form, 'year')}
       />
       <FormTextField
         control={control}

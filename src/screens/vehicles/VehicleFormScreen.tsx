@@ -4,10 +4,9 @@ import {
   createVehicleFormSchema,
   type VehicleFormValues,
 } from '../../../domain/vehicles/vehicleForm';
-import { ErrorNotice } from '../../components/common/ErrorNotice';
-import { OnlineButton } from '../../components/common/OnlineButton';
 import { Screen } from '../../components/common/Screen';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useFormSubmission } from '../../components/form/useFormSubmission';
 import { useRequestId } from '../../components/form/useRequestId';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -60,15 +59,11 @@ export function VehicleFormScreen({ navigation, route }: RootScreenProps<'Vehicl
     <Screen
       title={title}
       footer={
-        <>
-          <ErrorNotice error={submission.error} />
-          <OnlineButton
-            label={t(draftId ? 'vehicles.form.save' : 'vehicles.form.saveAndContinue')}
-            offlineMessage={t('vehicles.offline')}
-            isBusy={submission.isPending}
-            onPress={() => runWithAccount(submission.submit)}
-          />
-        </>
+        <SubmitFooter
+          label={t(draftId ? 'vehicles.form.save' : 'vehicles.form.saveAndContinue')}
+          offlineMessage={t('vehicles.offline')}
+          submission={{ ...submission, submit: () => void runWithAccount(submission.submit) }}
+        />
       }
     >
       <VehicleFields form={form} />
