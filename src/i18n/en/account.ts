@@ -39,7 +39,7 @@ export const account = {
       MyHarvests: { label: 'My harvests', description: 'Your turkey tags' },
       MyObservations: { label: 'My observations', description: 'Wildlife you reported' },
       MyRegistrations: { label: 'My registrations', description: 'Courses and workshops' },
-      Vehicles: { label: 'Vehicles and boats', description: 'Decals and renewals' },
+      Vehicles: { label: 'Boats and vehicles', description: 'Decals and renewals' },
       SavedWaters: { label: 'Saved waters', description: 'The places you follow' },
     },
   },

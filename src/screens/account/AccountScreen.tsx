@@ -17,7 +17,7 @@ const recordLinks = [
   { routeName: 'MyObservations', icon: 'binoculars' },
   { routeName: 'MyRegistrations', icon: 'calendar-check-outline' },
   { routeName: 'Vehicles', icon: 'snowmobile' },
-  { routeName: 'SavedWaters', icon: 'star-outline' },
+  { routeName: 'SavedWaters', icon: 'bookmark-outline' },
 ] as const;
 
 export function AccountScreen() {
