@@ -117,7 +117,9 @@ test('pressing Submit twice tags one bird', async ({ app, backend, page }) => {
   await app.pressButton(/^Tag a turkey/);
   await chooseBird(page, 'Hen');
   await app.pressButton('Review tag');
-  await page.getByRole('button', { name: 'Submit tag' }).evaluate(button => {
+  const submitButton = page.getByRole('button', { name: 'Submit tag' });
+  await expect(submitButton).toBeEnabled();
+  await submitButton.evaluate(button => {
     button.click();
     button.click();
   });

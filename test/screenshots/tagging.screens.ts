@@ -23,7 +23,7 @@ test('tagging without signal', async ({ app, backend, page }) => {
   await captureScreen(page, 'tagging-home');
   await app.goOnline();
   await openMyHarvests(app);
-  await page.getByRole('button', { name: /^Tom.*Augusta.*Confirmed/ }).click();
+  await page.getByRole('button', { name: /^Tom.*Confirmed.*Augusta/ }).click();
   await captureScreen(page, 'tagging-confirmed');
 });
 

@@ -6,6 +6,7 @@ import type { Project } from '../../../domain/science/project';
 import { region } from '../../../region/region';
 import { describePosition } from '../../i18n/describePosition';
 import type { ObservationRecord } from '../../services/field/science/observationRecord';
+import { hubColors } from '../../theme';
 import { Column } from '../common/Column';
 import { RecordCard } from '../common/RecordCard';
 import { Row } from '../common/Row';
@@ -29,6 +30,7 @@ export function ObservationCard({ observation, project }: ObservationCardProps) 
     <Column gap={4}>
       <RecordCard
         icon={project ? getProjectIcon(project) : 'binoculars'}
+        iconFill={hubColors.science.ground}
         title={taxonName}
         subtitle={formatDateTime(observedAt, region.timeZone)}
         facts={[t('science.observations.seenCount', { count }), positionDescription]}

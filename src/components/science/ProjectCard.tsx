@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Project } from '../../../domain/science/project';
+import { hubColors } from '../../theme';
 import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { Icon } from '../common/Icon';
@@ -17,11 +18,7 @@ export function ProjectCard({ project, isJoined }: { project: Project; isJoined:
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
       <Row gap={12}>
-        <IconDisc
-          icon={getProjectIcon(project)}
-          size={44}
-          color={isJoined ? 'positive' : 'heading'}
-        />
+        <IconDisc icon={getProjectIcon(project)} size={44} fill={hubColors.science.ground} />
         <Column fills>
           <Text variant="cardTitle">{project.title}</Text>
         </Column>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useProjects } from '../../hooks/useProjects';
+import { hubColors } from '../../theme';
 import { ChipGroup } from '../common/ChipGroup';
 import { Column } from '../common/Column';
 import { Field } from '../common/Field';
@@ -24,7 +25,7 @@ export function ProjectField({ value, isEditable, error, onChange }: ProjectFiel
   if (project && !isEditable) {
     return (
       <Row gap={12}>
-        <IconDisc icon={getProjectIcon(project)} color="positive" />
+        <IconDisc icon={getProjectIcon(project)} fill={hubColors.science.ground} />
         <Column gap={0} fills>
           <Text variant="caption">{label}</Text>
           <Text variant="cardTitle">{project.title}</Text>

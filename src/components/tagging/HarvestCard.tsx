@@ -4,6 +4,7 @@ import { formatDateTime } from '../../../domain/format/formatDate';
 import { region } from '../../../region/region';
 import { describePosition } from '../../i18n/describePosition';
 import type { Harvest } from '../../services/field/tagging/harvest';
+import { hubColors } from '../../theme';
 import { RecordCard } from '../common/RecordCard';
 import { Text } from '../common/Text';
 import { harvestAppearance } from './harvestAppearance';
@@ -17,6 +18,7 @@ export function HarvestCard({ harvest }: { harvest: Harvest }) {
   return (
     <RecordCard
       icon="turkey"
+      iconFill={hubColors.hunt.ground}
       title={t(`tagging.birds.${sexAge}.name`)}
       subtitle={formatDateTime(takenAt, region.timeZone)}
       facts={facts}

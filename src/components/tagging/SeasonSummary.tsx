@@ -5,7 +5,7 @@ import { toCalendarDate } from '../../../domain/dates/timestamp';
 import { sexAgeClasses } from '../../../domain/tags/turkeyTag';
 import { region } from '../../../region/region';
 import type { Harvest } from '../../services/field/tagging/harvest';
-import { colors, radii } from '../../theme';
+import { hubColors, radii } from '../../theme';
 import { Column } from '../common/Column';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
@@ -25,7 +25,7 @@ export function SeasonSummary({ harvests }: { harvests: Harvest[] }) {
   const birds = countedHarvests.filter(harvest => getHarvestYear(harvest) === year);
   return (
     <Column style={styles.summary}>
-      <Text variant="section" isCentered>
+      <Text variant="section" color="supporting" isCentered>
         {t('tagging.harvests.yearTitle', { year })}
       </Text>
       <Text variant="hero" isCentered>
@@ -49,7 +49,7 @@ export function SeasonSummary({ harvests }: { harvests: Harvest[] }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: 16, borderRadius: radii.panel, backgroundColor: colors.deepGreen },
+  summary: { padding: 16, borderRadius: radii.panel, backgroundColor: hubColors.hunt.ground },
   tallies: { justifyContent: 'space-evenly', marginTop: 6 },
   tally: { alignItems: 'center' },
 });

@@ -12,15 +12,17 @@ export function listTagFacts(tag: TagSubmission, license: License | undefined) {
   const { t } = i18n;
   const bird = t(`tagging.birds.${tag.sexAge}`, { returnObjects: true });
   const weight = tag.weightLb === null ? undefined : t('tagging.weight', { pounds: tag.weightLb });
+  // Far from any town, the description is the coordinates.
+  const positionFacts = new Set([describePosition(tag), formatPosition(tag)]);
   const facts = [
-    { label: t('tagging.fields.sexAge'), value: joinFacts([bird.name, bird.description]) },
-    { label: t('tagging.fields.weightLb'), value: weight },
+    { label: t('tagging.fields.sexAge'), value: joinFacts([bird.name, bird.description, weight]) },
     { label: t('tagging.fields.takenAt'), value: formatDateTime(tag.takenAt, region.timeZone) },
-    { label: t('tagging.fields.position'), value: describePosition(tag) },
-    { label: t('outbox.position.coordinates'), value: formatPosition(tag) },
-    { label: t('tagging.detail.holder'), value: license?.holderName },
-    { label: t('tagging.fields.licenseId'), value: license?.productName },
-    { label: t('tagging.detail.permitNumber'), value: license?.number },
+    { label: t('tagging.fields.position'), value: joinFacts([...positionFacts]) },
+    { label: t('tagging.detail.holder'), value: license?.holderName ?? '' },
+    {
+      label: t('tagging.fields.licenseId'),
+      value: joinFacts([license?.productName, license?.number]),
+    },
   ];
-  return facts.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
+  return facts.filter(({ value }) => value !== '');
 }

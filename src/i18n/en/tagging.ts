@@ -15,7 +15,7 @@ export const tagging = {
     weightLb: 'Weight',
   },
   weightLabel: 'Weight in pounds',
-  weight: '{{pounds}} lb',
+  weight: '{{pounds}}\u00a0lb',
   validThrough: 'Through {{date}}',
   endedOn: 'Ended {{date}}',
   birds: {
@@ -61,7 +61,6 @@ export const tagging = {
     fieldReceipt: 'Field receipt · not a confirmation',
     record: 'Harvest record',
     holder: 'Holder',
-    permitNumber: 'Permit number',
     nearestStation: 'Nearest tagging station',
     shareTitle: 'Turkey tag {{confirmation}}',
     deleteLabel: 'Delete this tag',

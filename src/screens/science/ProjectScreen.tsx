@@ -19,7 +19,7 @@ import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { useProjects } from '../../hooks/useProjects';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/ScreenRegistry';
-import { colors, radii } from '../../theme';
+import { hubColors, radii } from '../../theme';
 
 export function ProjectScreen({ navigation, route }: RootScreenProps<'Project'>) {
   const { t } = useTranslation();
@@ -76,7 +76,7 @@ export function ProjectScreen({ navigation, route }: RootScreenProps<'Project'>)
       footer={canOpenForm ? reportButton : joinButton}
     >
       <Column gap={12} style={styles.hero}>
-        <IconDisc icon={getProjectIcon(project)} size={64} color="positive" />
+        <IconDisc icon={getProjectIcon(project)} size={64} color="text" />
         <Text variant="title" role="heading">
           {project.title}
         </Text>
@@ -103,5 +103,5 @@ export function ProjectScreen({ navigation, route }: RootScreenProps<'Project'>)
 }
 
 const styles = StyleSheet.create({
-  hero: { padding: 20, borderRadius: radii.panel, backgroundColor: colors.deepGreen },
+  hero: { padding: 20, borderRadius: radii.panel, backgroundColor: hubColors.science.ground },
 });

@@ -1,5 +1,6 @@
 import { describe, expect, vi } from 'vitest';
 import { listObservations } from '../../../backend/modules/science/observations';
+import { insertAccount } from '../../factories/accounts';
 import { test } from './outboxTest';
 
 const requestPattern = 'POST /observations';

@@ -15,8 +15,6 @@ interface OutboxSenderOptions {
   onDelayedDelivery(items: OutboxItem[]): void;
 }
 
-export type OutboxSender = ReturnType<typeof createOutboxSender>;
-
 /** The session changed, which says nothing about the item. */
 function isSessionError(error: unknown): boolean {
   return error instanceof ApiError && ['unauthorized', 'superseded'].includes(error.failure);
