@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../domain/format/formatNumber';
 import { formatVehicleName, type Vehicle } from '../../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useToday';
+import { hubColors } from '../../theme';
 import { RecordCard } from '../common/RecordCard';
 import { describeExpiry, getVehicleBadge, vehicleIcons } from './describeVehicle';
 
@@ -18,6 +19,7 @@ export function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress?()
   return (
     <RecordCard
       icon={vehicleIcons[type]}
+      iconFill={hubColors.rideAndBoat.ground}
       title={formatVehicleName(vehicle)}
       subtitle={describeExpiry(vehicle, today)}
       facts={facts.filter(fact => fact !== null)}

@@ -32,24 +32,28 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
       <FormTextField
         {...nameProps}
         name="make"
+        placeholder={t(`vehicles.form.examples.${type}.make`)}
         label={t('vehicles.fields.make')}
         {...getNextFieldProps(form, 'model')}
       />
       <FormTextField
         {...nameProps}
         name="model"
+        placeholder={t(`vehicles.form.examples.${type}.model`)}
         label={t('vehicles.fields.model')}
         {...getNextFieldProps(form, 'year')}
       />
       <FormTextField
         control={control}
         name="year"
+        placeholder={t('vehicles.form.examples.year')}
         label={t('vehicles.fields.year')}
         inputMode="numeric"
       />
       <FormTextField
         control={control}
         name="serial"
+        placeholder={t(`vehicles.form.examples.${type}.serial`)}
         label={getSerialLabel(type)}
         hint={t(isBoat ? 'vehicles.form.hullHint' : 'vehicles.form.vinHint')}
         autoCapitalize="characters"
@@ -60,6 +64,7 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
           <FormTextField
             control={control}
             name="lengthFt"
+            placeholder={t('vehicles.form.examples.lengthFt')}
             label={t('vehicles.fields.lengthFt')}
             inputMode="decimal"
           />

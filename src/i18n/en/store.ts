@@ -84,7 +84,7 @@ export const store = {
     number: 'Order number',
     date: 'Date',
     paymentRef: 'Payment reference',
-    licenseNumber: 'Number',
+    licenseNumber: 'License number',
     decalNumber: 'Decal number',
     issuedLine: '{{number}} · through {{date}}',
     statuses: { pending: 'Awaiting payment', paid: 'Paid', failed: 'Failed', refunded: 'Refunded' },

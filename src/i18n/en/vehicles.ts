@@ -42,6 +42,17 @@ export const vehicles = {
     editTitle: 'Edit draft',
     hullHint: 'Usually on the right side of the stern. Spaces and hyphens are fine.',
     vinHint: 'Stamped on the frame. Spaces and hyphens are fine.',
+    examples: {
+      boat: { make: 'e.g. Old Town', model: 'e.g. Discovery', serial: 'e.g. ABC12345D404' },
+      snowmobile: {
+        make: 'e.g. Polaris',
+        model: 'e.g. Indy 650',
+        serial: 'e.g. 1ABCD23E45F678901',
+      },
+      atv: { make: 'e.g. Honda', model: 'e.g. Rancher', serial: 'e.g. 1ABCD23E45F678901' },
+      year: 'e.g. 2019',
+      lengthFt: 'e.g. 16.5',
+    },
     saveAndContinue: 'Save and continue',
     save: 'Save',
   },

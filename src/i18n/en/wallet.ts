@@ -12,7 +12,6 @@ export const wallet = {
     expired: 'Ended {{to}}',
     revoked: 'No longer valid',
   },
-  limit: 'Limit {{harvestLimit}}',
   activeLicenses: 'Active licenses',
   noActiveTitle: 'No active licenses',
   noActiveMessage: 'Get one in about a minute',
