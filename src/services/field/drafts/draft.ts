@@ -1,5 +1,7 @@
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import { positionSchema } from '../../../../domain/geo/position';
+import type { Timestamp } from '../../../../domain/dates/timestamp';
+import { positionSchema, type Position } from '../../../../domain/geo/position';
 
 const draftPositionSchema = positionSchema.extend({
   /** Null for a dropped pin. */
@@ -21,3 +23,19 @@ export const draftSchema = z.object({
 });
 
 export type Draft = z.infer<typeof draftSchema>;
+
+export function buildDraft(occurredAt: Timestamp): Draft {
+  return { id: createUuid(), correctedId: null, isEdited: false, occurredAt, position: null };
+}
+
+/** A correction has a new id, because the rejected id is bound to the rejected body. */
+export function buildCorrection(
+  { id, lat, lng }: Position & { id: string },
+  occurredAt: Timestamp,
+): Draft {
+  return {
+    ...buildDraft(occurredAt),
+    correctedId: id,
+    position: { lat, lng, accuracyMeters: null },
+  };
+}

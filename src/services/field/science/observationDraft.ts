@@ -1,7 +1,6 @@
-import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { taxonSchema } from '../../../../domain/science/taxon';
-import { draftSchema } from '../drafts/draft';
+import { buildCorrection, buildDraft, draftSchema } from '../drafts/draft';
 import { localPhotoSchema, type ObservationItem } from '../outbox/outboxItem';
 
 export const observationDraftSchema = draftSchema.extend({
@@ -16,11 +15,7 @@ export type ObservationDraft = z.infer<typeof observationDraftSchema>;
 
 export function buildObservationDraft(projectId: string, now: Date): ObservationDraft {
   return {
-    id: createUuid(),
-    correctedId: null,
-    isEdited: false,
-    occurredAt: now.toISOString(),
-    position: null,
+    ...buildDraft(now.toISOString()),
     projectId,
     taxon: null,
     countText: '1',
@@ -29,15 +24,11 @@ export function buildObservationDraft(projectId: string, now: Date): Observation
   };
 }
 
-/** The correction has a new id, and shares the rejected item's photo files. */
+/** The correction shares the rejected item's photo files. */
 export function buildObservationCorrection(item: ObservationItem): ObservationDraft {
   const { body, taxon, photos } = item;
   return {
-    id: createUuid(),
-    correctedId: body.id,
-    isEdited: false,
-    occurredAt: body.observedAt,
-    position: { lat: body.lat, lng: body.lng, accuracyMeters: null },
+    ...buildCorrection(body, body.observedAt),
     projectId: body.projectId,
     taxon,
     countText: String(body.count),
