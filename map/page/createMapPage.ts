@@ -11,7 +11,7 @@ import { createLabelLayer } from './labels/createLabelLayer';
 import { createPinLayer } from './pins/createPinLayer';
 import { createPondLayer } from './pins/createPondLayer';
 import { createShapeLayer } from './pins/createShapeLayer';
-import { setFrameBudgetEnforced, waitForFrameBudget } from './frameBudget';
+import { exhaustFrameBudget, setFrameBudgetEnforced, waitForFrameBudget } from './frameBudget';
 import { ZOOM_SNAP } from './viewGeometry';
 
 const PAN_REDRAW_INTERVAL_MS = 250;
@@ -63,6 +63,9 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
     if (!isCurrent()) return;
     const obstacles = [...locationLayer.getObstacles(state), ...footer.draw(state.insets)];
     const symbols = pinLayer.layOutSymbols(state);
+
+    await waitForFrameBudget();
+    if (!isCurrent()) return;
     const [tiles] = await Promise.all([
       loadVisibleTiles(map),
       locationLayer.draw(state),
@@ -107,6 +110,8 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
   baseLayer.on('loading load', updateBusyState);
   // A jump without animation discards every tile, and has no gesture to keep smooth.
   map.on('viewreset', () => setFrameBudgetEnforced(false));
+  // Leaflet repositions every marker in these frames.
+  map.on('zoomanim zoomend', exhaustFrameBudget);
   map.on('moveend', requestDraw);
   map.on('move', L.Util.throttle(requestDraw, PAN_REDRAW_INTERVAL_MS, undefined));
   map.on('click', ({ latlng: { lat, lng } }) =>

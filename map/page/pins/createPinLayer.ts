@@ -11,7 +11,7 @@ import { getFanOffsets } from './getFanOffsets';
 
 /** Fractions of the view's size beyond each of its edges. */
 const DRAWN_PADDING = 0.05;
-const CLUSTERED_PADDING = 0.25;
+const CLUSTERED_PADDING = 0.2;
 
 /** By zoom. In an overview clusters are coarser, which leaves room for the names of towns. */
 const getClusterRadiusPixels = linear([
