@@ -1,11 +1,6 @@
-import { getCircleBox, getGeometryBox, type BoundingBox } from '../../../domain/geo/boundingBox';
+import { getGeometryBox, type BoundingBox } from '../../../domain/geo/boundingBox';
 import { getPaths, type Geometry, type Path } from '../../../domain/geo/geometry';
 import type { Position } from '../../../domain/geo/position';
-import type { MapRing } from '../../../map/protocol';
-
-export function getRingBounds({ center, radiusKm }: MapRing): BoundingBox {
-  return getCircleBox(center, radiusKm);
-}
 
 /** The `frame` that fits `places` with their shapes, or null when there are none. */
 export function getPlacesBounds(
