@@ -1,5 +1,30 @@
 import { expect, type Page } from '@playwright/test';
+import { insertAccount } from '../factories/accounts';
+import { insertLicense } from '../factories/store';
+import { HUNT_MORNING, springPermit } from '../factories/tags';
 import type { AppDriver } from './createAppDriver';
+
+export async function openAsHunter(
+  app,
+  backend,
+  { permit: permitOverrides = {}, time = HUNT_MORNING, ...device } = {},
+) {
+  backend.setTime(time);
+  const account = await insertAccount(backend.context);
+  const permit = await insertLicense(backend.context, account, {
+    ...springPermit,
+    ...permitOverrides,
+  });
+  await app.open({ session: account, time, ...device });
+  await expect(app.getText(/^Tag a turkey$/)).toBeVisible();
+  return { account, permit };
+}
+
+export async function reviewAndSubmit(app) {
+  await app.pressButton('Review tag');
+  await app.pressButton('Submit tag');
+  await expect(app.getText(/^Tag confirmed$/)).toBeVisible();
+}
 
 /** From Home to the tag's own screen. */
 export async function submitTag(app: AppDriver, page: Page, birdName = 'Tom') {
@@ -52,10 +77,14 @@ export async function choosePhotos(app: AppDriver, page: Page, images: Buffer[])
   await (await fileChooser).setFiles(files);
 }
 
+export async function returnToForeground(page: Page) {
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
 /** Each return to the foreground is one retry. The backoff timer may supply some of them. */
 export async function exhaustRetries(app: AppDriver, page: Page) {
   await expect(async () => {
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await returnToForeground(page);
     expect(await app.getText(/^Failed$/).count()).toBe(1);
   }).toPass({ intervals: [100] });
 }

@@ -1,0 +1,101 @@
+import { listTags } from '../../backend/modules/tags/queries';
+import { AUGUSTA, offsetNorth } from '../factories/places';
+import { CONWAY_NEW_HAMPSHIRE } from '../factories/tags';
+import { expect, test } from '../support/browserTest';
+import { chooseBird, dropPinOnTown, openAsHunter, reviewAndSubmit } from '../support/fieldFlows';
+
+const TRUCK_POSITION = offsetNorth(AUGUSTA, 30);
+
+test.use({ timezoneId: 'Asia/Tokyo' });
+
+test('a draft made in the woods keeps its place and time at the truck', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { account } = await openAsHunter(app, backend);
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Jake');
+  await app.pressButton('Back');
+
+  await app.setDevice({ position: TRUCK_POSITION });
+  await app.setTime('2027-05-04T13:00:00Z');
+  await app.restart();
+  await app.pressButton(/^Tag a turkey/);
+  await reviewAndSubmit(app);
+  expect(await listTags(backend.db, account)).toMatchObject([
+    { ...AUGUSTA, sexAge: 'juvenile_male', takenAt: expect.stringContaining('2027-05-04T10:0') },
+  ]);
+});
+
+test('a draft that had no fix does not take the truck’s position', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await openAsHunter(app, backend, { location: 'searching' });
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Tom');
+  await app.pressButton('Back');
+
+  await app.setDevice({ location: 'granted', position: TRUCK_POSITION });
+  await app.pressButton(/^Tag a turkey/);
+  await app.pressButton('Review tag');
+  await expect(page.getByRole('alert')).toContainText('drop a pin where you took the bird');
+});
+
+test('a glance at the form leaves no draft', async ({ app, backend, page }) => {
+  await openAsHunter(app, backend);
+  await app.pressButton(/^Tag a turkey/);
+  await expect(app.getText('GPS, accurate to 8 m')).toBeVisible();
+  await app.pressButton('Back');
+  await app.setTime('2027-05-06T10:00:00Z');
+  await app.pressButton(/^Tag a turkey/);
+  await expect(page.getByRole('button', { name: 'Date: May 6, 2027' })).toBeVisible();
+});
+
+for (const [quality, device, message] of [
+  ['stale', { fixAgeMs: 3_600_000 }, 'GPS gave an old position. Drop a pin'],
+  ['approximate', { accuracyMeters: 2000 }, 'GPS gave only a rough position. Drop a pin'],
+]) {
+  test(`a fix that is ${quality} asks for a pin`, async ({ app, backend }) => {
+    await openAsHunter(app, backend, device);
+    await app.pressButton(/^Tag a turkey/);
+    await expect(app.getText(message)).toBeVisible();
+    await expect(app.getText('No place yet')).toBeVisible();
+  });
+}
+
+test('a place outside the state is refused offline until a pin replaces it', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await openAsHunter(app, backend, { position: CONWAY_NEW_HAMPSHIRE });
+  await app.goOffline();
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Tom');
+  await app.pressButton('Review tag');
+  await expect(page.getByRole('alert')).toContainText('This place is outside Maine.');
+
+  await dropPinOnTown(app, page, 'Vinalhaven');
+  await app.pressButton('Review tag');
+  await expect(page.getByLabel('Is this right?')).toContainText('Near Vinalhaven');
+});
+
+test('a time picked on the day clocks go back is Maine’s time', async ({ app, backend, page }) => {
+  const permit = { validFrom: '2027-11-07', validTo: '2027-11-08' };
+  const { account } = await openAsHunter(app, backend, { permit, time: '2027-11-08T15:00:00Z' });
+  await app.pressButton(/^Tag a turkey/);
+  await chooseBird(page, 'Hen');
+  for (const [label, value] of Object.entries({ Date: '2027-11-07', Time: '00:07' })) {
+    await app.pressButton(new RegExp(`^${label}:`));
+    await page.getByRole('textbox', { name: label }).fill(value);
+    await app.pressButton('Done');
+  }
+  await reviewAndSubmit(app);
+  await expect(app.getText('Nov 7, 2027, 12:07 AM')).toBeVisible();
+  expect(await listTags(backend.db, account)).toMatchObject([
+    { takenAt: '2027-11-07T04:07:00.000Z' },
+  ]);
+});
