@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { orderRequestSchema, type Order } from '../../../domain/store/order';
 import { storeRoutes } from '../../../domain/store/routes';
@@ -16,7 +17,7 @@ export type OrderTracker = ReturnType<typeof createOrderTracker>;
 
 /**
  * Keeps each order on disk from before it is sent until the server reports its outcome, and polls
- * for that outcome. `applyOrder` receives every reply.
+ * for that outcome. `applyOrder` receives every reply, and keeps the order open by rejecting.
  */
 export function createOrderTracker(
   core: CoreServices,
@@ -29,6 +30,7 @@ export function createOrderTracker(
     schema: z.array(openOrderSchema),
     initialValue: [],
   });
+  const runExclusively = pLimit(1);
 
   /** Replaces any order that was never placed. */
   function saveOpenOrder(openOrder: OpenOrder): Promise<void> {
@@ -44,7 +46,8 @@ export function createOrderTracker(
   }
 
   async function recordOrder(order: Order): Promise<Order> {
-    await applyOrder(order);
+    // Concurrent calls would cancel each other's downloads.
+    await runExclusively(() => applyOrder(order));
     if (order.status !== 'pending') await removeOpenOrder(order.id);
     return order;
   }

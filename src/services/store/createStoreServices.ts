@@ -1,6 +1,7 @@
 import { licenseRoutes } from '../../../domain/licenses/routes';
-import { hasLaterStatus, type Order } from '../../../domain/store/order';
+import { hasLaterStatus, type Order, type OrderLine } from '../../../domain/store/order';
 import { storeRoutes } from '../../../domain/store/routes';
+import { ApiError } from '../api/ApiError';
 import { combineSubscriptions } from '../combineSubscriptions';
 import type { CoreServices } from '../createCoreServices';
 import { createResource } from '../createResource';
@@ -33,14 +34,18 @@ export function createStoreServices(core: CoreServices, vehicles: VehicleService
   });
   const cart = createCart(core);
 
-  /** Downloads what a settled order changed, so that its receipt never precedes its license. */
+  function isInWallet({ number }: OrderLine): boolean {
+    return licenses.getData()?.some(license => license.number === number) ?? false;
+  }
+
+  /** Rejects until the order's licenses are on the phone, where they are needed without signal. */
   async function applySettlement({ status, lines }: Order): Promise<void> {
-    const isPaid = status === 'paid';
-    await Promise.all([
-      isPaid && cart.removeProducts(lines.map(line => line.productId)),
-      isPaid && licenses.refresh(),
-      lines.some(line => line.vehicleId) && vehicles.list.refresh(),
-    ]);
+    if (lines.some(line => line.vehicleId)) await vehicles.list.refresh();
+    if (status !== 'paid') return;
+    await licenses.refresh();
+    const licenseLines = lines.filter(line => line.number && !line.vehicleId);
+    if (!licenseLines.every(isInWallet)) throw new ApiError('unreachable');
+    await cart.removeProducts(lines.map(line => line.productId));
   }
 
   async function applyOrder(order: Order): Promise<void> {

@@ -53,16 +53,15 @@ test('a `pay` that reports "paid" without a notice leaves the order pending', as
   expect(await buyer.listLicenses()).toEqual([]);
 });
 
-test('an unanswered status check keeps checking until the license arrives', async ({
-  backend,
-  services: { store },
-  line,
-}) => {
-  backend.faultProxy.setFault({ kind: 'fail', requestPattern: 'GET /orders' });
-  expect((await store.checkout.purchaseLines([line])).order.status).toBe('pending');
-  backend.faultProxy.setFault(null);
-  await expect.poll(store.licenses.getData, pollOptions).toMatchObject([line]);
-});
+test.for(['GET /orders', 'GET /licenses'])(
+  'a failed %s keeps checking until the license arrives',
+  async (requestPattern, { backend, services: { store }, line }) => {
+    backend.faultProxy.setFault({ kind: 'fail', requestPattern });
+    expect((await store.checkout.purchaseLines([line])).order.status).toBe('pending');
+    backend.faultProxy.setFault(null);
+    await expect.poll(store.licenses.getData, pollOptions).toMatchObject([line]);
+  },
+);
 
 test('after a payment and a kill, the next launch completes the purchase', async ({
   services,
