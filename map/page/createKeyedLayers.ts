@@ -1,7 +1,7 @@
 import type * as L from 'leaflet';
 import { waitForFrameBudget } from './frameBudget';
 
-const LAYERS_PER_BATCH = 16;
+const LAYERS_PER_BATCH = 8;
 
 /**
  * Returns a function that shows one layer for each item, and reuses layers by `key`. It adds layers

@@ -1,5 +1,5 @@
 /** Well under a frame, because the browser still has to rasterize and lay out what was drawn. */
-const FRAME_BUDGET_MS = 6;
+const FRAME_BUDGET_MS = 5;
 
 let isBudgetEnforced = false;
 /** Undefined until some work starts in the current frame. */

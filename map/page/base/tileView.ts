@@ -7,6 +7,7 @@ import {
   MAX_DATA_ZOOM,
   TILE_CALLBACK,
 } from '../../tileFormat';
+import { exhaustFrameBudget, waitForFrameBudget } from '../frameBudget';
 
 const receivedTiles = new Map<string, string>();
 Object.assign(window, {
@@ -20,20 +21,28 @@ function decodeBase64(base64: string): ArrayBuffer {
   return bytes.buffer;
 }
 
-/** `fetch` fails on file://, but a classic script loads. A missing tile resolves to undefined. */
-function loadTile(z: number, x: number, y: number): Promise<{ data: ArrayBuffer } | undefined> {
-  const key = getTileKey({ z, x, y });
+/** `fetch` fails on file://, but a classic script loads. Resolves on failure too. */
+function runScript(url: string): Promise<void> {
   return new Promise(resolve => {
     const script = document.createElement('script');
-    script.src = `tiles/${key}.js`;
+    script.src = url;
     script.onload = script.onerror = () => {
-      const base64 = receivedTiles.get(key);
-      receivedTiles.delete(key);
       script.remove();
-      resolve(base64 ? { data: decodeBase64(base64) } : undefined);
+      resolve();
     };
     document.head.append(script);
   });
+}
+
+async function loadTile(z: number, x: number, y: number) {
+  const key = getTileKey({ z, x, y });
+  await runScript(`tiles/${key}.js`);
+  const base64 = receivedTiles.get(key);
+  receivedTiles.delete(key);
+  await waitForFrameBudget();
+  // The caller decodes the tile after this function returns.
+  exhaustFrameBudget();
+  return base64 ? { data: decodeBase64(base64) } : undefined;
 }
 
 // PmtilesSource calls only `getZxy` on its archive.

@@ -3,6 +3,11 @@
   z-index: 500;
 }
 
+/* Labels are placed for one zoom, and animating them slows a zoom's first frame. */
+.leaflet-zoom-anim .leaflet-labels-pane {
+  display: none;
+}
+
 .label {
   --halo: #f4f4e4;
 

@@ -18,6 +18,8 @@ const getClusterRadiusPixels = linear([
   [8.5, 56],
   [9.5, 36],
 ]);
+const CROWDED_SPACING_PIXELS = 78;
+const CROWDED_RADIUS_PIXELS = 64;
 const USER_DOT_CLEARANCE_PIXELS = 24;
 /** Pressing a cluster zooms until its members span about this much. */
 const EXPANDED_SPAN_PIXELS = 160;
@@ -48,13 +50,21 @@ export function createPinLayer(map: L.Map, settings: MapSettings, handlers: PinL
     handlers.onClusterPress({ center: map.unproject(extent.getCenter()), zoom });
   }
 
+  /** Clusters more coarsely where the markers would otherwise hide the map. */
+  function clusterNearView(pins: MapPin[], zoom: number): PinItem[] {
+    const items = clusterPins(pins, zoom, getClusterRadiusPixels(zoom));
+    const { x: width, y: height } = map.getSize();
+    const maxCount = (width * height) / CROWDED_SPACING_PIXELS ** 2;
+    const isCrowded = filterInside(items, map.getBounds()).length > maxCount;
+    return isCrowded && zoom < MAX_ZOOM ? clusterPins(items, zoom, CROWDED_RADIUS_PIXELS) : items;
+  }
+
   function findItems(pins: MapPin[]): PinItem[] {
     const zoom = map.getZoom();
     const drawnBounds = map.getBounds().pad(DRAWN_PADDING);
     if (cache?.pins !== pins || cache.zoom !== zoom || !cache.bounds.contains(drawnBounds)) {
       const bounds = map.getBounds().pad(CLUSTERED_PADDING);
-      const radius = getClusterRadiusPixels(zoom);
-      cache = { pins, zoom, bounds, items: clusterPins(filterInside(pins, bounds), zoom, radius) };
+      cache = { pins, zoom, bounds, items: clusterNearView(filterInside(pins, bounds), zoom) };
     }
     return filterInside(cache.items, drawnBounds);
   }
