@@ -4,9 +4,10 @@ import {
   type PersistedStore,
   type PersistedStoreOptions,
 } from './createPersistedStore';
+import type { StoreName } from './storeNames';
 
 export interface StoreLocation {
-  name: string;
+  name: StoreName;
   /** A `user` store holds a separate value for each user. */
   scope: 'device' | 'user';
   /** `files` suits values that can pass 500 KB, and loads without delaying the first screen. */
