@@ -5,7 +5,8 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
+import { useStore } from 'zustand';
 import { useServices } from '../hooks/useServices';
 import { accountScreens } from '../screens/account/registry';
 import { courseScreens } from '../screens/courses/registry';
@@ -49,20 +50,19 @@ export function RootNavigator() {
   const navigationRef = useNavigationContainerRef<RootParams>();
   const stackOptions = useStackOptions();
   const userChangeKey = useUserChangeKey();
+  const [isReady, setIsReady] = useState(false);
+  const expiryCount = useStore(session.expiryCount);
 
-  useEffect(
-    () =>
-      session.state.subscribe((current, previous) => {
-        const hasExpired = current.user && previous.token && !current.token;
-        if (hasExpired && navigationRef.isReady()) navigationRef.navigate('SignIn');
-      }),
-    [navigationRef, session],
-  );
+  // The 401 of the first sync can arrive before the navigator is ready.
+  useEffect(() => {
+    if (isReady && expiryCount > 0) navigationRef.navigate('SignIn');
+  }, [expiryCount, isReady, navigationRef]);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
+      onReady={() => setIsReady(true)}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={stackOptions}>

@@ -19,6 +19,7 @@ export type Session = ReturnType<typeof createSession>;
 
 export function createSession(secrets: KeyValueStorage, persistence: Persistence) {
   const state = createStore<SessionState>(() => ({ user: null, token: null }));
+  const expiryCount = createStore(() => 0);
   const storedUser = persistence.createStore({
     name: 'currentUser',
     scope: 'device',
@@ -44,6 +45,8 @@ export function createSession(secrets: KeyValueStorage, persistence: Persistence
 
   return {
     state,
+    /** How many tokens the server has refused since launch. */
+    expiryCount,
 
     async restore(): Promise<void> {
       const user = storedUser.getValue();
@@ -74,6 +77,7 @@ export function createSession(secrets: KeyValueStorage, persistence: Persistence
     async expireToken(token: string): Promise<void> {
       if (state.getState().token !== token) return;
       state.setState({ token: null });
+      expiryCount.setState(count => count + 1);
       await removeToken();
     },
 

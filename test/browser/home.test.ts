@@ -1,4 +1,5 @@
 import { knownAmenities } from '../../domain/places/place';
+import { insertCourse } from '../factories/courses';
 import { insertLawSection } from '../factories/laws';
 import { AUGUSTA, insertPlace, offsetNorth } from '../factories/places';
 import { insertProject } from '../factories/science';
@@ -19,7 +20,12 @@ test('each place row of a hub opens the map on its own places', async ({ app, ba
     ['Ride & Boat', 'Carry-in launches', 'water_access', knownAmenities.carryIn],
   ];
   for (const [index, [, , type, ...amenities]] of rows.entries()) {
-    await insertPlace(backend.context, { name: `Place ${index}`, type, amenities, ...offsetNorth(AUGUSTA, 2) });
+    await insertPlace(backend.context, {
+      name: `Place ${index}`,
+      type,
+      amenities,
+      ...offsetNorth(AUGUSTA, 2),
+    });
   }
   await app.open();
 
@@ -46,6 +52,7 @@ test('the store, law and course rows open on their activity', async ({ app, back
     ['Ride & Boat', 'Snowmobile and ATV laws', 'Ride'],
   ];
   await insertLawSection(backend.context);
+  await insertCourse(backend.context);
   await app.open();
 
   for (const [hubTitle, rowLabel, expectedChoice] of rows) {
@@ -63,7 +70,7 @@ test('the tagging, registration and science rows open their screens', async ({ a
     ['Hunt', 'My harvests', 'My harvests'],
     ['Hunt', 'My registrations', 'My registrations'],
     ['Ride & Boat', 'Boats, snowmobiles and ATVs', 'Boats and vehicles'],
-    ['Community Science', 'Science projects', 'Science projects'],
+    ['Community Science', 'Science projects', 'Community science'],
     ['Community Science', 'My observations', 'My observations'],
   ];
   await app.open();

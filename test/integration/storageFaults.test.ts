@@ -62,7 +62,9 @@ test('damaged places are downloaded again', async ({ backend, device }) => {
   expect(places.cache.state.getState().index.places).toHaveLength(1);
 });
 
-test('a full disk refuses a new tag and keeps the wallet and the queued one', async ({ device }) => {
+test('a full disk refuses a new tag and keeps the wallet and the queued one', async ({
+  device,
+}) => {
   device.storage.isFull = device.files.isFull = true;
   const app = await launchApp(device);
   await expect(queueTag(app)).rejects.toThrow(StorageError);

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import type { Unsubscribe } from '../../device/Device';
+import type { StoreName } from '../../stores/persistence/storeNames';
 import type { CoreServices } from '../createCoreServices';
 
 /** The product ids that the user means to buy. Each user has a cart, and so has the guest. */
 export function createCart({ persistence, session }: CoreServices) {
-  function createCartStore(name: string, scope: 'device' | 'user') {
+  function createCartStore(name: StoreName, scope: 'device' | 'user') {
     return persistence.createStore({
       name,
       scope,

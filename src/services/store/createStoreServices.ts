@@ -24,7 +24,6 @@ export function createStoreServices(core: CoreServices, vehicles: VehicleService
   });
   const licenses = createResource(core, {
     name: 'licenses',
-    medium: 'files',
     route: licenseRoutes.listLicenses,
   });
   const orders = createResource(core, {

@@ -13,7 +13,6 @@ export function createVehicleServices(core: CoreServices) {
   const { api } = core;
   const list = createResource(core, {
     name: 'vehicles',
-    medium: 'files',
     route: vehicleRoutes.listVehicles,
   });
   const reminders = createRenewalReminders(core, list);

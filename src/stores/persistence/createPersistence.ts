@@ -10,7 +10,10 @@ export interface StoreLocation {
   name: StoreName;
   /** A `user` store holds a separate value for each user. */
   scope: 'device' | 'user';
-  /** `files` suits values that can pass 500 KB, and loads without delaying the first screen. */
+  /**
+   * `storage` is SQLite and survives a power loss. `files` suits caches that can pass 500 KB, and
+   * loads without delaying the first screen.
+   */
   medium?: 'storage' | 'files';
 }
 

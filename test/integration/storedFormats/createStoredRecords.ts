@@ -18,7 +18,10 @@ const login = { email: 'stored@test.example', password: TEST_PASSWORD };
 
 async function createServerRecords(backend: TestBackend) {
   const { context, sendRequest } = backend;
-  const place = await insertPlace(context, { geometry: buildRiverGeometry(AUGUSTA), stockings: [{}] });
+  const place = await insertPlace(context, {
+    geometry: buildRiverGeometry(AUGUSTA),
+    stockings: [{}],
+  });
   await insertLawSection(context, { placeIds: [place.id] });
 
   const { token } = (await sendRequest('POST /auth/signup', { body: login })).body;
@@ -26,7 +29,10 @@ async function createServerRecords(backend: TestBackend) {
   const account = await backend.server.findAccount(token);
   const permit = await insertLicense(context, account, { ...springPermit, harvestLimit: 3 });
   await insertVehicle(context, account, { expires: '2027-06-01' });
-  await sendRequest('POST /registrations', { token, body: buildRegistrationRequest(await insertCourse(context)) });
+  await sendRequest('POST /registrations', {
+    token,
+    body: buildRegistrationRequest(await insertCourse(context)),
+  });
   const project = await insertProject(context);
   await sendRequest(`PUT /memberships/${project.id}`, { token });
 
@@ -34,7 +40,14 @@ async function createServerRecords(backend: TestBackend) {
   const buyer = createPurchaseDriver(backend, { token });
   const pendingOrder = await buyer.placeOrder(line);
   await buyer.purchaseLines(line);
-  return { token, user, place, permit, project, openOrder: { id: pendingOrder.id, lines: [line], isPlaced: true } };
+  return {
+    token,
+    user,
+    place,
+    permit,
+    project,
+    openOrder: { id: pendingOrder.id, lines: [line], isPlaced: true },
+  };
 }
 
 /** Leaves one tag and one observation sent, and one of each queued. */
@@ -73,7 +86,9 @@ export async function createStoredRecords(backend: TestBackend) {
     places.origin.chooseTown(towns[0]),
     places.mapChoices.update(choices => ({ ...choices, radiusKm: 10 })),
     field.tagging.drafts.updateDraft(field.tagging.openDraft().id, { sexAge: 'adult_male' }),
-    field.observing.drafts.updateDraft(field.observing.openDraft(records.project.id).id, { notes: 'Unfinished' }),
+    field.observing.drafts.updateDraft(field.observing.openDraft(records.project.id).id, {
+      notes: 'Unfinished',
+    }),
   ]);
   stopServices();
   return { device, login, token: records.token };

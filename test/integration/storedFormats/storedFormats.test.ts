@@ -22,16 +22,22 @@ async function startBackendFromDump(dump: string) {
   await sql.raw(dump).execute(db);
   await db.destroy();
   await migrateDatabase(template.url);
-  return startTestBackend({ templateName: template.name, settings: { PAYMENT_PAGE_URL: defaultSettings.PAYMENT_PAGE_URL } }).finally(template.drop);
+  return startTestBackend({
+    templateName: template.name,
+    settings: { PAYMENT_PAGE_URL: defaultSettings.PAYMENT_PAGE_URL },
+  }).finally(template.drop);
 }
 
 function getLoadedValues() {
   const { calls, results } = createPersistedStore.mock;
-  return Object.fromEntries(calls.map(([, { name }], index) => [name, results[index].value.store.getValue()]));
+  return Object.fromEntries(
+    calls.map(([, { name }], index) => [name, results[index].value.store.getValue()]),
+  );
 }
 
 describe.each(readdirSync(fixtureDirectory))('data stored by release %s', version => {
-  const readFixture = (fileName: string) => readFileSync(new URL(`${version}/${fileName}`, fixtureDirectory), 'utf8');
+  const readFixture = (fileName: string) =>
+    readFileSync(new URL(`${version}/${fileName}`, fixtureDirectory), 'utf8');
   const expected = JSON.parse(readFixture('expected.json'));
   const phone = JSON.parse(readFixture('phone.json'));
   let backend;
@@ -44,21 +50,27 @@ describe.each(readdirSync(fixtureDirectory))('data stored by release %s', versio
   afterEach(() => backend.stop());
 
   async function launchApp() {
-    const device = createFakeDevice(backend.url, { getCurrentTime: backend.context.getCurrentTime });
+    const device = createFakeDevice(backend.url, {
+      getCurrentTime: backend.context.getCurrentTime,
+    });
     for (const [medium, values] of Object.entries(phone)) {
       device[medium].values = new Map(Object.entries(values));
     }
-    device.photos.getUploadPart = async () => new Blob([await buildImage().jpeg().toBuffer()], { type: 'image/jpeg' });
+    device.photos.getUploadPart = async () =>
+      new Blob([await buildImage().jpeg().toBuffer()], { type: 'image/jpeg' });
     const services = createServices(device);
     onTestFinished(await services.start());
     return services;
   }
 
   test('the server accepts the password and serves every record', async () => {
-    const { token } = (await backend.sendRequest('POST /auth/login', { body: expected.login })).body;
+    const { token } = (await backend.sendRequest('POST /auth/login', { body: expected.login }))
+      .body;
 
     for (const [path, expectedBody] of Object.entries(expected.replies)) {
-      expect((await backend.sendRequest(`GET ${path}`, { token })).body, path).toMatchObject(expectedBody);
+      expect((await backend.sendRequest(`GET ${path}`, { token })).body, path).toMatchObject(
+        expectedBody,
+      );
     }
   });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Persistence } from '../../../stores/persistence/createPersistence';
+import type { StoreName } from '../../../stores/persistence/storeNames';
 import type { Draft } from './draft';
 
 export type DraftStore<T extends Draft> = ReturnType<typeof createDraftStore<T>>;
@@ -7,7 +8,7 @@ export type DraftStore<T extends Draft> = ReturnType<typeof createDraftStore<T>>
 /** The active user's unfinished forms of one kind, saved at every change. */
 export function createDraftStore<T extends Draft>(
   persistence: Persistence,
-  name: string,
+  name: StoreName,
   schema: z.ZodType<T>,
 ) {
   const store = persistence.createStore<T[]>({
