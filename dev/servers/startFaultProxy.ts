@@ -19,8 +19,6 @@ function sendTruncated(response: ServerResponse, body: Buffer): void {
   response.write(body.subarray(0, body.length / 2), () => response.destroy());
 }
 
-export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
-
 /** The fault switch: a proxy in front of the real or the in-memory server. */
 export async function startFaultProxy(targetUrl: string, port = 0) {
   let activeFault: Fault | null = null;

@@ -41,7 +41,7 @@ export interface LifecycleAdapter {
 }
 
 /** What `FormData.append` takes as a file: a Blob in a browser, a descriptor in React Native. */
-export type UploadPart = Blob | { uri: string; name: string; type: string };
+type UploadPart = Blob | { uri: string; name: string; type: string };
 
 /** Photos are addressed by file name, because the iOS container path changes on update. */
 export interface PhotoAdapter {

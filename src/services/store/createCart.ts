@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Unsubscribe } from '../../device/Device';
-import type { StoreName } from '../../stores/persistence/storeNames';
+import type { StoreName } from '../../stores/persistence/StoreName';
 import type { CoreServices } from '../createCoreServices';
 
 /** The product ids that the user means to buy. Each user has a cart, and so has the guest. */

@@ -4,7 +4,7 @@ import {
   type PersistedStore,
   type PersistedStoreOptions,
 } from './createPersistedStore';
-import type { StoreName } from './storeNames';
+import type { StoreName } from './StoreName';
 
 export interface StoreLocation {
   name: StoreName;

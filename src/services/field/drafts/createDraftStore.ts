@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Persistence } from '../../../stores/persistence/createPersistence';
-import type { StoreName } from '../../../stores/persistence/storeNames';
+import type { StoreName } from '../../../stores/persistence/StoreName';
 import type { Draft } from './draft';
 
 export type DraftStore<T extends Draft> = ReturnType<typeof createDraftStore<T>>;
