@@ -9,6 +9,8 @@ interface Comparison<Value> {
   storedRecords: Value[];
   /** Which of the stored records that the file lacks `--replace` withdraws. All, by default. */
   isRemovable?(record: Value): boolean;
+  /** The stored record, such as last year's, from which a new one takes the absent columns. */
+  findPredecessor?(record: Value): Value | undefined;
 }
 
 export function listChangedKeys<Value extends object>(stored: Value, updated: Value): string[] {
@@ -44,7 +46,10 @@ export function compareRecords<Value extends { id: string | number }>(
     unmatchedById.delete(fileRecord.id);
     if (!stored) {
       job.summary.changes.push({ action: 'added', noun, description: describeRecord(fileRecord) });
-      recordsToSave.push(fileRecord);
+      const predecessor = comparison.findPredecessor?.(fileRecord);
+      recordsToSave.push(
+        predecessor ? keepAbsentColumns(job, predecessor, fileRecord) : fileRecord,
+      );
       continue;
     }
     const record = keepAbsentColumns(job, stored, fileRecord);

@@ -1,3 +1,4 @@
+import { getYear } from '../../../../domain/dates/calendarDate';
 import type { LawActivity, LawSection } from '../../../../domain/laws/lawSection';
 import type { Database } from '../../../db/database';
 import { toAnyOf, upsertRecords } from '../bulkQueries';
@@ -7,6 +8,7 @@ import type { Importer } from '../ImportJob';
 import { createSlug } from '../names/matchKey';
 import { parseUniqueRows } from '../parseRows';
 import { loadPlaceParser } from '../places/loadPlaceParser';
+import { locationColumns } from '../places/location';
 import type { Columns } from '../table/columns';
 import { createIntegerParser } from '../values/parseNumber';
 import { createChoiceParser, parseLine, parseList, parseParagraphs } from '../values/parseText';
@@ -22,7 +24,12 @@ const columns = {
     isRequired: true,
   },
   seasonYear: { headers: ['Season Year'], fallbackHeaders: ['Year', 'Season'], isRequired: true },
-  placeIds: { headers: ['Places', 'Place IDs', 'Place', 'Waters'] },
+  placeIds: {
+    headers: ['Places', 'Place IDs', 'Place', 'Waters'],
+    fallbackHeaders: ['Water', 'Water Name', 'Water Body'],
+    similarHeaderPattern: /water|lake|pond|place|location|applies/i,
+  },
+  town: locationColumns.town,
 } satisfies Columns<string>;
 
 export const activityAliases: Record<LawActivity, string[]> = {
@@ -37,7 +44,7 @@ const parseActivity = createChoiceParser(activityAliases);
 const parseYear = createIntegerParser(2000, 2999);
 
 async function loadSections(db: Database): Promise<LawSection[]> {
-  const sections = await db.selectFrom('lawSections').selectAll().execute();
+  const sections = await db.selectFrom('lawSections').selectAll().orderBy('seasonYear').execute();
   const links = await db.selectFrom('lawSectionPlaces').selectAll().execute();
   const linksBySectionId = groupBy(links, link => link.lawSectionId);
   return sections.map(section => ({
@@ -63,36 +70,52 @@ async function saveSections(db: Database, sections: LawSection[]): Promise<void>
   }
 }
 
+/** Within one activity, a season replaces itself, and earlier ones once it has begun. */
+function replacesSeason(section: LawSection, stored: LawSection, currentYear: number): boolean {
+  if (section.activity !== stored.activity) return false;
+  if (section.seasonYear === stored.seasonYear) return true;
+  return stored.seasonYear < section.seasonYear && section.seasonYear <= currentYear;
+}
+
 export const lawImporter: Importer<keyof typeof columns> = {
   columns,
 
   async importTable(job) {
     const parsePlace = await loadPlaceParser(job.db);
-    const parsePlaceIds = (text: string) =>
-      [...new Set(parseList(text).flatMap(parsePlace))].map(place => place.id).sort();
+
+    function parsePlaceIds(text: string, town: string | null): string[] {
+      const places = parseList(text).flatMap(reference =>
+        parsePlace(town && !reference.includes(',') ? `${reference}, ${town}` : reference),
+      );
+      return [...new Set(places)].map(place => place.id).sort();
+    }
 
     const fileRecords = parseUniqueRows(job, 'title', (row): LawSection => {
       const activity = row.readRequired('activity', parseActivity);
       const title = row.readRequired('title', parseLine);
       const seasonYear = row.readRequired('seasonYear', parseYear);
+      const town = row.readOptional('town', parseLine);
       return {
         id: createSlug(`${activity} ${seasonYear} ${title}`),
         activity,
         title,
         seasonYear,
         body: row.readRequired('body', parseParagraphs),
-        placeIds: row.readOptional('placeIds', parsePlaceIds) ?? [],
+        placeIds: row.readOptional('placeIds', text => parsePlaceIds(text, town)) ?? [],
       };
     });
 
-    // A file of fishing laws replaces no hunting law.
-    const fileActivities = new Set(fileRecords.map(section => section.activity));
+    const currentYear = getYear(job.dateOptions.today);
+    const storedRecords = await loadSections(job.db);
     const { recordsToSave, idsToRemove } = compareRecords(job, {
       noun: 'law section',
       describeRecord: ({ title, activity, seasonYear }) => `${title} (${activity}, ${seasonYear})`,
       fileRecords,
-      storedRecords: await loadSections(job.db),
-      isRemovable: section => fileActivities.has(section.activity),
+      storedRecords,
+      isRemovable: stored =>
+        fileRecords.some(section => replacesSeason(section, stored, currentYear)),
+      findPredecessor: ({ activity, title }) =>
+        storedRecords.findLast(stored => stored.activity === activity && stored.title === title),
     });
     await saveSections(job.db, recordsToSave);
     await job.db.deleteFrom('lawSections').where('id', '=', toAnyOf(idsToRemove)).execute();

@@ -14,6 +14,8 @@ import {
 import type { ValueParser } from '../values/ValueError';
 import { activityAliases } from './lawImporter';
 
+const AGE_HEADER_PATTERN = /(?<![a-z])ages?(?![a-z])/i;
+
 export const productColumns = {
   code: { headers: ['Code', 'Product Code', 'SKU'], isRequired: true },
   name: {
@@ -39,14 +41,20 @@ export const productColumns = {
     isRequired: true,
   },
   description: { headers: ['Description'] },
-  residency: { headers: ['Residency'] },
-  minAge: { headers: ['Min Age', 'Minimum Age'] },
-  maxAge: { headers: ['Max Age', 'Maximum Age'] },
+  residency: { headers: ['Residency'], similarHeaderPattern: /resid/i },
+  minAge: {
+    headers: ['Min Age', 'Minimum Age', 'Age Min'],
+    similarHeaderPattern: AGE_HEADER_PATTERN,
+  },
+  maxAge: {
+    headers: ['Max Age', 'Maximum Age', 'Age Max'],
+    similarHeaderPattern: AGE_HEADER_PATTERN,
+  },
   requiredLicenseCodes: {
     headers: ['Requires', 'Required License', 'Required Licenses', 'Required License Codes'],
   },
   species: { headers: ['Species'] },
-  harvestLimit: { headers: ['Harvest Limit', 'Bag Limit'] },
+  harvestLimit: { headers: ['Harvest Limit', 'Bag Limit'], similarHeaderPattern: /limit/i },
   vehicleType: { headers: ['Vehicle Type'] },
   termMonths: { headers: ['Term Months', 'Months'] },
 } satisfies Columns<string>;

@@ -27,7 +27,11 @@ export const productImporter: Importer<ProductField> = {
 
   async importTable(job) {
     const parseDate = createDateParser(job.dateOptions);
-    const storedRecords = await job.db.selectFrom('products').selectAll().execute();
+    const storedRecords = await job.db
+      .selectFrom('products')
+      .selectAll()
+      .orderBy('validFrom')
+      .execute();
     const storedIds = new Map(
       storedRecords.map(({ code, validFrom, id }) => [`${code} ${validFrom}`, id]),
     );
@@ -42,12 +46,16 @@ export const productImporter: Importer<ProductField> = {
     const licenses = [...storedRecords, ...fileRecords].filter(({ kind }) => kind === 'license');
     assertLicensesExist(requirements, new Set(licenses.map(({ code }) => code)));
 
+    const latestByCode = new Map(storedRecords.map(product => [product.code, product]));
     const { recordsToSave, idsToRemove } = compareRecords(job, {
       noun: 'product',
       describeRecord: ({ name, code, validFrom }) => `${name} (${code}, from ${validFrom})`,
       fileRecords,
       storedRecords,
-      isRemovable: product => product.isOnSale,
+      // Next year's catalog does not replace this year's.
+      isRemovable: ({ isOnSale, validTo }) =>
+        isOnSale && fileRecords.some(({ validFrom }) => validFrom <= validTo),
+      findPredecessor: ({ code }) => latestByCode.get(code),
     });
     await upsertRecords(job.db, 'products', 'id', recordsToSave);
     await job.db

@@ -28,6 +28,10 @@ test.each(waterNames)('%s becomes %s', (name, expected) => {
   expect(formatWaterName(name)).toBe(expected);
 });
 
+test.each(["Lac de l'Est", 'deHart Pond', 'St. George Lake'])('%s is kept as written', name => {
+  expect(formatWaterName(name)).toBe(name);
+});
+
 test('lower case gives the same water names as upper case', () => {
   for (const [name, expected] of waterNames)
     expect(formatWaterName(name.toLowerCase())).toBe(expected);

@@ -8,7 +8,7 @@ import {
 } from '../../../../region/abbreviations';
 
 const WORD_PATTERN = /[\p{L}\d][\p{L}\d'’]*/gu;
-const MINOR_WORD_PATTERN = /(?<=[\p{L}\d] )(and|at|au|in|of|on|the)(?= )/giu;
+const MINOR_WORD_PATTERN = /(?<=[\p{L}\d] )(and|at|au|de|du|in|of|on|the)(?= )/giu;
 const FIXED_SPELLING_PATTERN = new RegExp(`\\b(${fixedSpellings.join('|')})\\b`, 'gi');
 const MISSING_SPACE_PATTERN = /,(?=\S)|(?<=\p{L}{2})\.(?=\p{L})/gu;
 /** A word, or two initials such as "W.B.", with any final period. */
@@ -20,7 +20,7 @@ const TRAILING_PARENTHESES_PATTERN = /^(.+?) ?\(([^()]+)\)$/;
 const fixedSpellingsByLowerCase = new Map(fixedSpellings.map(text => [text.toLowerCase(), text]));
 
 function capitalizeWord(word: string): string {
-  const isAlreadyCapitalized = /^\p{Lu}.*\p{Ll}/u.test(word);
+  const isAlreadyCapitalized = /\p{Lu}.*\p{Ll}/u.test(word);
   if (isAlreadyCapitalized) return word;
   const isTownshipNumber = /^\p{L}\d/u.test(word);
   if (isTownshipNumber) return word.toUpperCase();

@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
-import { splitWords } from '../../../../domain/text/normalizeText';
+import { expandAbbreviation, splitWords } from '../../../../domain/text/normalizeText';
 
 const MAX_SLUG_LENGTH = 48;
 
-/** Equal for spellings that differ only in case, accents, spacing, punctuation or "St."/"Saint". */
+/** Equal for spellings that differ only in case, accents, spacing, punctuation or "Mt."/"Mount". */
 export function toMatchKey(text: string): string {
-  const words = splitWords(text).map(word => (word === 'saint' ? 'st' : word));
+  const words = splitWords(text).map(expandAbbreviation);
   // Text with no words, such as the header "#", is its own key.
   return words.join('') || text.trim();
 }

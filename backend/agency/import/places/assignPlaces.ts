@@ -1,4 +1,5 @@
 import { getDistanceKm } from '../../../../domain/geo/distance';
+import { findNearestPoint } from '../../../../domain/geo/nearestPoint';
 import type { Position } from '../../../../domain/geo/position';
 import type { PlaceType } from '../../../../domain/places/place';
 import { towns as regionTowns } from '../../../../region/towns';
@@ -101,14 +102,22 @@ function findCandidates(index: PlaceIndex, site: Site): PlaceRecord[] {
   );
 }
 
+/** True when only a name and a town connect `site` with `place`. */
+function isDistantNamesake({ position, codes }: Site, place: PlaceRecord): boolean {
+  if (isNearby(place, position) || codes.some(code => place.codes.includes(code))) return false;
+  return !place.geometry || !isNearby(findNearestPoint(position, place.geometry), position);
+}
+
 /**
  * Finds each site's place: by name and position, else by code, else by name and town. A site that
- * matches none gets a new place, which is appended to `places`.
+ * matches none gets a new place, which is appended to `places`. `isRelocation` decides whether a
+ * site far from its namesake corrects that place's position.
  */
 export function assignPlaces<SiteType extends Site>(
   places: PlaceRecord[],
   sites: SiteType[],
   type: PlaceType,
+  isRelocation: (site: SiteType, place: PlaceRecord) => boolean,
 ): Assignment<SiteType>[] {
   const index = new PlaceIndex(selectComparable(places, type));
   const usedIds = new Set(places.map(place => place.id));
@@ -137,7 +146,8 @@ export function assignPlaces<SiteType extends Site>(
   for (const site of remainingSites) {
     let place = findCandidates(index, site).find(candidate => {
       const primarySite = primarySites.get(candidate);
-      return !primarySite || (isWaterType(type) && isSameWater(site, primarySite));
+      if (primarySite) return isWaterType(type) && isSameWater(site, primarySite);
+      return !isDistantNamesake(site, candidate) || isRelocation(site, candidate);
     });
     if (!place) {
       place = createPlace(site, type, usedIds);

@@ -172,3 +172,23 @@ test('a shapefile without its .prj is refused', async ({ agency }) => {
 test('a shapefile with an unreadable .prj is refused', async ({ agency }) => {
   expect((await importShapefile(agency, 'unknown')).errorOutput).toContain('no known projection');
 });
+
+test('--add keeps a distant place of the same name and town', async ({ agency }) => {
+  for (const position of ['44.33,-69.8', '44.3,-69.72']) {
+    const lines = ['Name,Town,Latitude,Longitude', `Test Mart,Augusta,${position}`];
+    await agency.importCsv('places', lines, '--type', 'tagging_station', '--add');
+  }
+  expect(await agency.listPlaces()).toMatchObject([{ lat: 44.33 }, { lat: 44.3 }]);
+});
+
+test("a Toilets column alone keeps a launch's other amenities", async ({ agency }) => {
+  for (const lines of [
+    ['Name,Lat,Long,Type,Toilets,Amenities', 'Test Ramp,44.31,-69.78,TR,yes,Parking'],
+    ['Name,Toilets', 'Test Ramp,seasonal'],
+  ]) {
+    await agency.importCsv('places', lines, '--type', 'water_access');
+  }
+  expect(await agency.listPlaces()).toMatchObject([
+    { amenities: ['Trailer ramp', 'Parking', 'Toilets (seasonal)'] },
+  ]);
+});

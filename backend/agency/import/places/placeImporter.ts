@@ -10,8 +10,19 @@ import { PlaceIndex } from './PlaceIndex';
 import { isWaterType, loadPlaceRecords, selectComparable, type PlaceRecord } from './PlaceRecord';
 import { describeSimilarAreas, groupIntoSites, locateRow, type PlaceSite } from './placeSites';
 import { loadPlaceIds, prunePlaces } from './prunePlaces';
+import { findLaunchField } from './readLaunch';
 import { savePlaces } from './savePlaces';
 import { addAliases, applySite } from './updatePlace';
+
+/** An Amenities column gives the whole list. A launch column replaces only its own amenity. */
+function mergeAmenities({ table }: ImportJob<PlaceField>, stored: string[], imported: string[]) {
+  if (table.columnIndexes.has('amenities')) return imported;
+  const keptAmenities = stored.filter(amenity => {
+    const field = findLaunchField(amenity);
+    return !field || !table.columnIndexes.has(field) || imported.includes(amenity);
+  });
+  return [...new Set([...keptAmenities, ...imported])];
+}
 
 function applyAssignment(
   job: ImportJob<PlaceField>,
@@ -33,7 +44,7 @@ function applyAssignment(
   place.geometry = site.geometry ?? place.geometry;
   if (hasColumn('hours')) place.hours = site.hours;
   if (hasColumn('phone')) place.phone = site.phone;
-  if (hasColumn('amenities') || site.amenities.length > 0) place.amenities = site.amenities;
+  place.amenities = mergeAmenities(job, place.amenities, site.amenities);
 }
 
 /** Returns `places` without the unlisted ones, except those that have stockings or laws. */
@@ -73,7 +84,7 @@ export const placeImporter: Importer<PlaceField> = {
     const sites = groupIntoSites(rows, type);
     job.summary.notes.push(...describeSimilarAreas(sites));
 
-    const assignments = assignPlaces(places, sites, type);
+    const assignments = assignPlaces(places, sites, type, () => job.options.mode !== 'add');
     for (const assignment of assignments) applyAssignment(job, type, assignment);
 
     const listedPlaces = new Set(assignments.map(({ place }) => place));

@@ -16,6 +16,8 @@ const launchTypes = {
   other: { nameSuffix: 'Access', amenity: null },
 };
 
+const facilityLabels = { floats: 'Boarding floats', toilets: 'Toilets' };
+
 const parseLaunchType = createChoiceParser<keyof typeof launchTypes>({
   trailer: ['TR', 'trailer ramp', 'trailerable', 'ramp', 'boat ramp'],
   'carry-in': ['CI', 'hand carry'],
@@ -31,7 +33,8 @@ const parseAvailability = createChoiceParser({
 
 type LaunchRow = Row<keyof typeof launchColumns | 'name' | 'water'>;
 
-function readFacility(row: LaunchRow, field: 'toilets' | 'floats', label: string): string | null {
+function readFacility(row: LaunchRow, field: keyof typeof facilityLabels): string | null {
+  const label = facilityLabels[field];
   const availability = row.readOptional(field, parseAvailability) ?? 'no';
   return { yes: label, seasonal: `${label} (seasonal)`, no: null }[availability];
 }
@@ -45,10 +48,12 @@ export function readLaunch(row: LaunchRow): { name: string; amenities: string[] 
     row.readOptional('name', parseProperName) ?? (waterName && `${waterName} ${nameSuffix}`);
   if (!name) throw row.createError('a launch needs its name or its water', 'name', 'water');
 
-  const amenities = [
-    amenity,
-    readFacility(row, 'floats', 'Boarding floats'),
-    readFacility(row, 'toilets', 'Toilets'),
-  ];
+  const amenities = [amenity, readFacility(row, 'floats'), readFacility(row, 'toilets')];
   return { name, amenities: amenities.filter(label => label !== null) };
+}
+
+/** The launch column that produces `amenity`, if any does. */
+export function findLaunchField(amenity: string): keyof typeof launchColumns | undefined {
+  if (Object.values(launchTypes).some(type => type.amenity === amenity)) return 'launchType';
+  return (['floats', 'toilets'] as const).find(field => amenity.startsWith(facilityLabels[field]));
 }

@@ -33,16 +33,24 @@ function getEventKey({ placeId, date, species }: NewStocking): string {
   return `${placeId} ${date} ${species}`;
 }
 
-/** A stocking whose count or size alone differs is `changed`, and keeps its row. */
+/**
+ * A stocking whose count or size alone differs is `changed`, and keeps its row. When `hasSizes` is
+ * false, the stored sizes are neither compared nor changed.
+ */
 export function compareStockings(
   stockings: NewStocking[],
   storedStockings: StoredStocking[],
+  { hasSizes } = { hasSizes: true },
 ): StockingDifference {
   const inexact = pairByKey(
     stockings,
     storedStockings,
-    stocking => `${getEventKey(stocking)} ${stocking.count} ${stocking.sizeInches}`,
+    stocking => `${getEventKey(stocking)} ${stocking.count} ${hasSizes ? stocking.sizeInches : ''}`,
   );
   const { pairs, added, removed } = pairByKey(inexact.added, inexact.removed, getEventKey);
-  return { added, changed: pairs, removed };
+  const changed = pairs.map(({ stored, stocking }) => ({
+    stored,
+    stocking: hasSizes ? stocking : { ...stocking, sizeInches: stored.sizeInches },
+  }));
+  return { added, changed, removed };
 }

@@ -1,14 +1,26 @@
-import { getYear, type CalendarDate } from '../../../../domain/dates/calendarDate';
+import { getYear } from '../../../../domain/dates/calendarDate';
 import { AgencyError } from '../../AgencyError';
 import { formatCount } from '../../formatCount';
 import { groupBy } from '../collections';
 import type { ImportJob } from '../ImportJob';
 import type { PlaceRecord } from '../places/PlaceRecord';
-import { compareStockings, type NewStocking, type StockingDifference } from './compareStockings';
+import {
+  compareStockings,
+  type NewStocking,
+  type StockingDifference,
+  type StoredStocking,
+} from './compareStockings';
 import { listChanges } from './describeStockings';
-import { loadStockings } from './stockingQueries';
+import type { DateSpan } from './findDateSpan';
 
 const MAX_REMOVALS_PER_ROW = 10;
+
+interface DifferenceInput {
+  stockings: NewStocking[];
+  storedInYears: StoredStocking[];
+  dateSpan: DateSpan;
+  places: PlaceRecord[];
+}
 
 /** One mistyped year stretches the date span, and `--replace` would then erase whole seasons. */
 function assertYearsAreCovered(stockings: NewStocking[], removed: NewStocking[]): void {
@@ -26,28 +38,23 @@ function assertYearsAreCovered(stockings: NewStocking[], removed: NewStocking[])
 }
 
 /** Compares the file with what is stored in its date span, as `options.mode` directs. */
-export async function findDifference(
-  { db, options, summary }: ImportJob,
-  stockings: NewStocking[],
-  zeroCountDates: CalendarDate[],
-  places: PlaceRecord[],
-): Promise<StockingDifference> {
-  const spanDates = [
-    options.dateSpan?.from ?? [],
-    options.dateSpan?.to ?? [],
-    zeroCountDates,
-  ].flat();
-  const dates = [...new Set([...spanDates, ...stockings.map(({ date }) => date)])].sort();
-  const [from, to] = [dates[0], dates.at(-1)];
-  if (!from || !to || stockings.length === 0) return { added: [], changed: [], removed: [] };
+export function findDifference(
+  { options, summary, table }: ImportJob,
+  { stockings, storedInYears, dateSpan: { from, to }, places }: DifferenceInput,
+): StockingDifference {
+  if (stockings.length === 0) return { added: [], changed: [], removed: [] };
 
-  const storedInYears = await loadStockings(db, {
-    from: `${getYear(from)}-01-01`,
-    to: `${getYear(to)}-12-31`,
-  });
   const storedInSpan = storedInYears.filter(({ date }) => date >= from && date <= to);
-  const { added, changed, removed } = compareStockings(stockings, storedInSpan);
+  const { added, changed, removed } = compareStockings(stockings, storedInSpan, {
+    hasSizes: table.columnIndexes.has('size'),
+  });
   if (options.mode === 'add') {
+    if (changed.length > 0) {
+      summary.notes.push(
+        `Took ${formatCount(changed.length, 'row')} with a published stocking's water, date and species as another truckload. ` +
+          'A correction needs --replace.',
+      );
+    }
     return {
       added: [...added, ...changed.map(({ stocking }) => stocking)],
       changed: [],

@@ -4,6 +4,7 @@ import { test } from '../../../../test/support/agencyTest';
 
 const lastYear = { date: '2026-05-01', position: NO_POSITION };
 const sidney = { town: 'Sidney', position: '44.43,-69.73' };
+const distantRow = { date: '2027-04-20', position: '44.36,-69.7' };
 
 async function countStockingsById(agency) {
   const places = await agency.listPlaces();
@@ -144,4 +145,41 @@ test('distant waters with different names stay apart when their codes collide', 
     'other-lake-sidney': 1,
     'test-pond-augusta': 1,
   });
+});
+
+test('an abbreviated town is the same town', async ({ agency }) => {
+  await agency.importCsv('stocking', buildStockingReport({ town: 'Mt Vernon' }));
+  await agency.importCsv('stocking', buildStockingReport({ ...lastYear, town: 'Mount Vernon' }));
+  expect(await countStockingsById(agency)).toEqual({ 'test-pond-mount-vernon': 2 });
+});
+
+test('new rows far from their namesake ask for --replace or --add', async ({ agency }) => {
+  await agency.importCsv('stocking', buildStockingReport({}));
+  const { errorOutput } = await agency.importCsv('stocking', buildStockingReport(distantRow));
+  expect(errorOutput).toMatch(/Row 2 puts "Test Pond, Augusta" 8 km from.*--replace.*--add/);
+});
+
+test.for([
+  ['--replace', [44.36]],
+  ['--add', [44.31, 44.36]],
+])('%s with a distant namesake gives pins at %j', async ([flag, expectedLatitudes], { agency }) => {
+  await agency.importCsv('stocking', buildStockingReport({}));
+  await agency.importCsv('stocking', buildStockingReport(distantRow), flag);
+  expect((await agency.listPlaces()).map(place => place.lat)).toEqual(expectedLatitudes);
+});
+
+test('--replace does not remove the stocking of a row that is skipped as unmatched', async ({
+  agency,
+}) => {
+  const otherRow = { ...sidney, water: 'OTHER L' };
+  await agency.importCsv('stocking', buildStockingReport({}, otherRow));
+  const report = buildStockingReport({}, { ...otherRow, water: 'OTHRE L', position: NO_POSITION });
+  const { errorOutput } = await agency.importCsv(
+    'stocking',
+    report,
+    '--replace',
+    '--skip-unmatched',
+  );
+  expect(errorOutput).toContain('Row 3: "Othre Lake, Sidney" is not known');
+  expect(await agency.listStockings()).toHaveLength(2);
 });

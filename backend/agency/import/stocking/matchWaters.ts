@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { toMatchKey } from '../names/matchKey';
-import { assignPlaces } from '../places/assignPlaces';
+import { assignPlaces, type Site } from '../places/assignPlaces';
 import { matchPlace } from '../places/matchPlace';
 import { PlaceIndex } from '../places/PlaceIndex';
 import { selectComparable, type PlaceRecord } from '../places/PlaceRecord';
@@ -17,8 +17,12 @@ interface MatchedWater {
   place: PlaceRecord;
 }
 
+export interface StockingSite extends Site {
+  rows: StockingRow[];
+}
+
 /** The same name at the same position is one water, whichever of its towns a row gives. */
-function groupIntoSites(positionedRows: StockingRow[]) {
+function groupIntoSites(positionedRows: StockingRow[]): StockingSite[] {
   // The position reader returns one object for each distinct position.
   return [...groupBy(positionedRows, row => row.position)].flatMap(([position, rowsAtPosition]) => {
     if (!position) return [];
@@ -34,12 +38,17 @@ function groupIntoSites(positionedRows: StockingRow[]) {
 }
 
 /** Updates `places` with the waters that the rows add, move or give a code. */
-export function matchWaters(places: PlaceRecord[], stockingRows: StockingRow[]) {
+export function matchWaters(
+  places: PlaceRecord[],
+  stockingRows: StockingRow[],
+  isRelocation: (site: StockingSite, place: PlaceRecord) => boolean,
+) {
   const matchedWaters: MatchedWater[] = [];
   const unmatchedWaters: UnmatchedWater[] = [];
 
   const sites = groupIntoSites(stockingRows);
-  for (const { site, place, isPrimary } of assignPlaces(places, sites, 'stocked_water')) {
+  const assignments = assignPlaces(places, sites, 'stocked_water', isRelocation);
+  for (const { site, place, isPrimary } of assignments) {
     addAliases(place, site);
     if (isPrimary) applySite(place, site);
     matchedWaters.push({ rows: site.rows, place });

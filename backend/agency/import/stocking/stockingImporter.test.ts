@@ -206,3 +206,32 @@ test('a mistyped year does not let --replace erase the seasons in between', asyn
   expect(errorOutput).toContain('would remove 20 stockings of 2026');
   expect(await agency.listStockings()).toHaveLength(20);
 });
+
+test('a row before --from does not let --replace erase earlier stockings', async ({ agency }) => {
+  await agency.importCsv('stocking', buildStockingReport({ date: '2026-05-01' }));
+  const { errorOutput } = await agency.importCsv(
+    'stocking',
+    buildStockingReport({ date: '2017-04-05' }, lastRow),
+    '--replace',
+    '--from',
+    '2027-01-01',
+  );
+  expect(errorOutput).toContain('from 2017-04-05 to 2027-04-19, beyond --from and --to');
+  expect(await agency.listStockings()).toMatchObject([{ date: '2026-05-01' }]);
+});
+
+test.for([
+  ['--add', 300],
+  ['--replace', 350],
+])(
+  '%s without a Size column keeps the one stocking and its size',
+  async ([flag, count], { agency }) => {
+    await agency.importCsv('stocking', buildStockingReport(firstRow));
+    await agency.importCsv(
+      'stocking',
+      ['Date,Water,Town,Species,Count', `2027-04-05,Test Pond,Augusta,BKT,${count}`],
+      flag,
+    );
+    expect(await agency.listStockings()).toMatchObject([{ count, sizeInches: 10 }]);
+  },
+);

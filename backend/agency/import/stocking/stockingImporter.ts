@@ -1,13 +1,22 @@
+import { AgencyError } from '../../AgencyError';
 import type { Importer } from '../ImportJob';
 import { loadPlaceRecords } from '../places/PlaceRecord';
 import { loadPlaceIds, prunePlaces } from '../places/prunePlaces';
 import { savePlaces } from '../places/savePlaces';
+import { createRelocationCheck } from './createRelocationCheck';
 import { describeTotals, listChanges } from './describeStockings';
+import { findDateSpan } from './findDateSpan';
 import { findDifference } from './findDifference';
 import { matchWaters } from './matchWaters';
 import { parseStockingRows, stockingColumns, type StockingField } from './parseStockingRows';
-import { deleteStockings, insertStockings, touchWaters, updateStockings } from './stockingQueries';
-import { createUnmatchedError, skipUnmatchedRows } from './unmatchedRows';
+import {
+  deleteStockings,
+  insertStockings,
+  loadStockingsInYears,
+  touchWaters,
+  updateStockings,
+} from './stockingQueries';
+import { createUnmatchedError, describeUnmatchedWater, skipUnmatchedRows } from './unmatchedRows';
 
 export const stockingImporter: Importer<StockingField> = {
   columns: stockingColumns,
@@ -17,9 +26,12 @@ export const stockingImporter: Importer<StockingField> = {
     const { rows, zeroCountDates } = parseStockingRows(job);
     summary.notes.push(`The file holds ${describeTotals(rows)}.`);
 
+    const dateSpan = findDateSpan(options, [...zeroCountDates, ...rows.map(row => row.date)]);
+    const storedInYears = await loadStockingsInYears(db, dateSpan);
     const storedPlaces = await loadPlaceRecords(db);
     const places = storedPlaces.map(place => ({ ...place }));
-    const { matchedWaters, unmatchedWaters } = matchWaters(places, rows);
+    const isRelocation = createRelocationCheck(options, storedInYears);
+    const { matchedWaters, unmatchedWaters } = matchWaters(places, rows, isRelocation);
     const hasUnmatchedRows = unmatchedWaters.length > 0;
     if (hasUnmatchedRows && !options.unmatchedDirectory)
       throw createUnmatchedError(unmatchedWaters);
@@ -33,8 +45,14 @@ export const stockingImporter: Importer<StockingField> = {
         sizeInches,
       })),
     );
-    const difference = await findDifference(job, stockings, zeroCountDates, places);
+    const difference = findDifference(job, { stockings, storedInYears, dateSpan, places });
     const { added, changed, removed } = difference;
+    if (hasUnmatchedRows && changed.length + removed.length > 0) {
+      throw new AgencyError(
+        '--replace could remove the published stockings of these unmatched rows. Correct them first.',
+        unmatchedWaters.map(describeUnmatchedWater),
+      );
+    }
 
     await deleteStockings(db, removed);
     const stockedIds = await loadPlaceIds(db, 'stockings');

@@ -1,25 +1,25 @@
 import { sql } from 'kysely';
-import type { CalendarDate } from '../../../../domain/dates/calendarDate';
+import { getYear } from '../../../../domain/dates/calendarDate';
 import { formatNumber } from '../../../../domain/format/formatNumber';
 import type { Database } from '../../../db/database';
 import { toAnyOf } from '../bulkQueries';
 import { splitIntoChunks } from '../collections';
 import type { ImportJob } from '../ImportJob';
 import type { NewStocking, StockingDifference, StoredStocking } from './compareStockings';
+import type { DateSpan } from './findDateSpan';
 
 const ROWS_PER_STATEMENT = 20_000;
 
-interface DateSpan {
-  from: CalendarDate;
-  to: CalendarDate;
-}
-
-export function loadStockings(db: Database, { from, to }: DateSpan): Promise<StoredStocking[]> {
+/** The stockings of every calendar year that the span touches. */
+export function loadStockingsInYears(
+  db: Database,
+  { from, to }: DateSpan,
+): Promise<StoredStocking[]> {
   return db
     .selectFrom('stockings')
     .selectAll()
-    .where('date', '>=', from)
-    .where('date', '<=', to)
+    .where('date', '>=', `${getYear(from)}-01-01`)
+    .where('date', '<=', `${getYear(to)}-12-31`)
     .orderBy('id')
     .execute();
 }

@@ -9,7 +9,7 @@ import type { UnmatchedWater } from './matchWaters';
 
 const MAX_LISTED_ROW_NUMBERS = 5;
 
-function describeUnmatchedWater({ rows, reason }: UnmatchedWater): string {
+export function describeUnmatchedWater({ rows, reason }: UnmatchedWater): string {
   const rowNumbers = rows.map(row => String(row.record.number));
   const rowList = truncateList(rowNumbers, MAX_LISTED_ROW_NUMBERS).join(', ');
   return `${rows.length === 1 ? 'Row' : 'Rows'} ${rowList}: ${reason}.`;

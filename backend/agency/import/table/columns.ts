@@ -8,6 +8,11 @@ export interface Column {
   headers: [string, ...string[]];
   /** Vaguer spellings, which count only when the file has none of `headers`. */
   fallbackHeaders?: string[];
+  /**
+   * For a column that restricts a record: when it is absent, an unused header that matches stops
+   * the import, which would otherwise publish the record without its restriction.
+   */
+  similarHeaderPattern?: RegExp;
   isRequired?: boolean;
 }
 
@@ -20,6 +25,7 @@ export interface ColumnMatcher<Field extends string> {
   isRequired: boolean;
   keys: string[];
   fallbackKeys: string[];
+  similarHeaderPattern?: RegExp;
 }
 
 function listColumns<Field extends string>(columns: Columns<Field>) {
@@ -62,6 +68,7 @@ export function applyColumnOverrides<Field extends string>(
       isRequired: Boolean(override || column.isRequired),
       keys: isOverridden ? [toMatchKey(override)].filter(Boolean) : toFreeKeys(column.headers),
       fallbackKeys: isOverridden ? [] : toFreeKeys(column.fallbackHeaders),
+      similarHeaderPattern: isOverridden ? undefined : column.similarHeaderPattern,
     };
   });
 }
@@ -80,6 +87,23 @@ export function findPresentColumns<Field extends string>(
   assertColumnCount(headers.length);
   const headerKeys = headers.map(toMatchKey);
   return matchers.filter(matcher => findIndexes(matcher, headerKeys).length > 0);
+}
+
+function assertNoSimilarHeader(
+  matchers: ColumnMatcher<string>[],
+  headers: string[],
+  indexesByField: Map<string, number>,
+): void {
+  const usedIndexes = new Set(indexesByField.values());
+  const unusedHeaders = headers.filter((_, index) => !usedIndexes.has(index));
+  for (const { field, optionName, similarHeaderPattern } of matchers) {
+    const similarHeader = unusedHeaders.find(header => similarHeaderPattern?.test(header));
+    if (!similarHeader || indexesByField.has(field)) continue;
+    throw new AgencyError(
+      `Column "${similarHeader}" could be the ${optionName}. ` +
+        `If it is, add --column ${optionName}="${similarHeader}". If not, add --column ${optionName}= to leave it out.`,
+    );
+  }
 }
 
 /** Two columns may match one field only when they agree in every record. */
@@ -104,5 +128,6 @@ export function mapColumnIndexes<Field extends string>(
     }
     indexesByField.set(matcher.field, index);
   }
+  assertNoSimilarHeader(matchers, headers, indexesByField);
   return indexesByField;
 }
