@@ -22,7 +22,7 @@ export function findUnlinkedRecords(db: Database, customerIdKey: string) {
     .execute();
 }
 
-/** Blocks new rows that refer to the record until the transaction ends. */
+/** Until the transaction ends, blocks the record's payment notices and new rows that refer to it. */
 export async function lockCustomerRecord(transaction: Database, recordId: string): Promise<void> {
   await transaction
     .selectFrom('customerRecords')

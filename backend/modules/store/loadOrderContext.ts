@@ -2,12 +2,13 @@ import { isInSalePeriod } from '../../../domain/store/eligibility';
 import type { RequestedLine } from '../../../domain/store/order';
 import { getToday, type DataContext } from '../../context';
 import { RefusalError } from '../../http/RefusalError';
+import { lockCustomerRecord } from '../accounts/customerRecords';
 import type { Account } from '../accounts/sessions';
 import { selectHeldLicenses } from '../licenses/queries';
 import { listVehicleRows } from '../vehicles/queries';
 import { listProducts } from './products';
 
-/** What `priceOrder` needs. An order of licenses takes one query. */
+/** What `priceOrder` needs. An order of licenses takes one query. Call in a transaction. */
 export async function loadOrderContext(
   context: DataContext,
   { userId, customerRecordId }: Account,
@@ -31,6 +32,8 @@ export async function loadOrderContext(
   const products = rows.filter(product => isInSalePeriod(product, today));
   const hasPermit = products.some(product => product.kind === 'permit');
   const hasVehicle = lines.some(line => line.vehicleId);
+  // A draft must not be edited or deleted between its check and the insertion of the order.
+  if (hasVehicle) await lockCustomerRecord(context.db, customerRecordId);
   return {
     today,
     heldLicenses,

@@ -38,13 +38,3 @@ export function listVehicleRows(context: DataContext, customerRecordId: string) 
     .orderBy('vehicles.createdAt', 'desc')
     .execute();
 }
-
-/** Serializes a customer's vehicle changes with one another and with their payment notices. */
-export async function lockCustomerRecord(transaction: Database, customerRecordId: string) {
-  await transaction
-    .selectFrom('customerRecords')
-    .select('id')
-    .where('id', '=', customerRecordId)
-    .forNoKeyUpdate()
-    .execute();
-}

@@ -7,8 +7,9 @@ import {
 import { getToday, type DataContext } from '../../context';
 import { writeOnce } from '../../db/writeOnce';
 import { createNotFoundError, RefusalError } from '../../http/RefusalError';
+import { lockCustomerRecord } from '../accounts/customerRecords';
 import type { Account } from '../accounts/sessions';
-import { listVehicleRows, lockCustomerRecord } from './queries';
+import { listVehicleRows } from './queries';
 
 type VehicleRequest = VehicleInput & { id: string };
 
