@@ -4,7 +4,7 @@ const MAX_EMAIL_LENGTH = 254;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const VERIFICATION_CODE_LENGTH = 8;
+export const VERIFICATION_CODE_LENGTH = 10;
 
 const emailSchema = z
   .string()

@@ -8,7 +8,7 @@ export const accountMessages = {
   account_credentials_wrong: 'That email and password do not match. Check both and try again.',
   account_attempts_exceeded_one: 'Too many tries. Try again in a minute.',
   account_attempts_exceeded: 'Too many tries. Try again in {{count}} minutes.',
-  account_code_malformed: 'Enter the 8 digits from the email.',
+  account_code_malformed: 'Enter the 10 digits from the email.',
   account_code_wrong: 'That code is wrong or has expired. Use the newest email, or get a new code.',
   account_name_invalid: 'Enter the full name, as it appears on an ID.',
   account_birth_date_invalid: 'Enter a real date as month/day/year, like 06/15/1985.',

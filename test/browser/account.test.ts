@@ -46,7 +46,7 @@ test('a mailed code resets the password and signs in', async ({ app, backend, pa
   await app.pressButton('Forgot password?');
   await app.pressButton('Email me a code');
   const code = await takeMailedCode(backend, email);
-  await fillFields(page, { '8-digit code': code, 'New password': 'a new password' });
+  await fillFields(page, { '10-digit code': code, 'New password': 'a new password' });
   await app.pressButton('Save new password');
 
   await expect(app.getText('Test Resident')).toBeVisible();
@@ -89,7 +89,7 @@ test('linking a Customer ID brings its license into the wallet', async ({ app, b
   await app.pressButton(/^Link Customer ID/);
   await fillFields(page, { 'Customer ID': record.customerId });
   await app.pressButton('Email me a code');
-  await fillFields(page, { '8-digit code': await takeMailedCode(backend, record.email) });
+  await fillFields(page, { '10-digit code': await takeMailedCode(backend, record.email) });
   await app.pressButton('Link record');
 
   await expect(app.getText(record.customerId)).toBeVisible();

@@ -23,5 +23,5 @@ export async function takeMail(
 
 export async function takeMailedCode(backend: TestBackend, to: string): Promise<string> {
   const { text } = await takeMail(backend, to, 'code');
-  return /\d{8}/.exec(text)[0];
+  return /\d{10}/.exec(text)[0];
 }

@@ -4,17 +4,23 @@ export interface AttemptLimit {
   maxCount: number;
 }
 
+/**
+ * A reset is the way in when strangers have used up an email's password guesses, so its limit takes
+ * 500 IP addresses to reach. That many guesses hit a ten-digit code once in two million windows.
+ */
+const maxGuessesPerEmail = { password: 50, resetCode: 5000 };
+
 // Each list starts with its narrowest limit. An attempt that one limit refuses is not counted by
 // the later ones, so one client cannot exhaust the allowance of an account or a shared IP address.
 
 export function getGuessLimits(
-  secretKind: 'password' | 'resetCode',
+  secretKind: keyof typeof maxGuessesPerEmail,
   email: string,
   ipAddress: string,
 ): AttemptLimit[] {
   return [
     { key: [secretKind, email, ipAddress], maxCount: 10 },
-    { key: [secretKind, email], maxCount: 50 },
+    { key: [secretKind, email], maxCount: maxGuessesPerEmail[secretKind] },
     { key: [secretKind, ipAddress], maxCount: 1000 },
   ];
 }

@@ -161,7 +161,7 @@ test('five wrong codes block the right one', async ({ backend }) => {
   const { account, record } = await insertAccountAndRecord(backend);
   const code = await requestCode(backend, account, record);
 
-  for (const digit of '12345') await sendCode(backend, account, digit.repeat(8));
+  for (const digit of '12345') await sendCode(backend, account, digit.repeat(10));
 
   expect((await sendCode(backend, account, code)).status).toBe(429);
 });

@@ -5,7 +5,7 @@ import { takeMailedCode } from '../../../test/support/takeMail';
 
 const NEW_PASSWORD = 'a new password';
 const UNKNOWN_EMAIL = 'unknown@test.example';
-const WRONG_CODE = '00000000';
+const WRONG_CODE = '0000000000';
 
 async function postBody(backend, path: string, body) {
   const { headers, ...response } = await backend.sendRequest(`POST ${path}`, { body });
@@ -109,6 +109,27 @@ test('a reset signs in a user whose password attempts are used up', async ({ bac
   const { email, code } = await signUpAndRequestCode(backend);
 
   await Promise.all(Array.from({ length: 11 }, () => logIn(backend, email, 'wrong password')));
+
+  expect((await resetPassword(backend, email, code)).status).toBe(200);
+});
+
+test("wrong codes from five other IP addresses do not block the user's reset", async ({
+  backend,
+}) => {
+  const { email, code } = await signUpAndRequestCode(backend);
+  const body = { email, code: WRONG_CODE, password: NEW_PASSWORD };
+
+  // Injected requests open no connection; `remoteAddress` only labels the client.
+  await Promise.all(
+    Array.from({ length: 50 }, (_, index) =>
+      backend.server.inject({
+        method: 'POST',
+        url: '/auth/password-reset',
+        body,
+        remoteAddress: `127.0.0.${11 + (index % 5)}`,
+      }),
+    ),
+  );
 
   expect((await resetPassword(backend, email, code)).status).toBe(200);
 });

@@ -7,7 +7,7 @@ export const account = {
     newPasswordHint: 'At least 8 characters. A few words work well.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
-    code: '8-digit code',
+    code: '10-digit code',
     fullName: 'Full name',
     birthDate: 'Date of birth',
     birthDatePlaceholder: 'MM/DD/YYYY',

@@ -16,7 +16,7 @@ import type { TestBackend } from '../../support/startTestBackend';
 import { sendOperation } from './sendOperation';
 
 /** Serves as both the password and the verification code. */
-const SECRET = '12345678';
+const SECRET = '1234567890';
 const secretHash = await hashSecret(SECRET);
 const photo = await buildImage().jpeg().toBuffer();
 
