@@ -1,12 +1,15 @@
 import type { FastifyInstance } from 'fastify';
 import { createTransport } from 'nodemailer';
+import type { ServerContext } from './context';
 import { createServer } from './createServer';
-import { connectDatabase } from './db/database';
+import { connectDatabase, createSocketWithTimeout } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { retryTransientErrors } from './db/retryTransientErrors';
 import { startMailWorker } from './mail/startMailWorker';
 import type { Settings } from './settings';
 
 const DATABASE_TIMEOUT_MS = 30_000;
+const DATABASE_SOCKET_TIMEOUT_MS = DATABASE_TIMEOUT_MS + 5000;
 const SMTP_TIMEOUT_MS = 30_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
@@ -26,23 +29,34 @@ async function drainConnections(server: FastifyInstance): Promise<void> {
   clearInterval(timer);
 }
 
+/** The `onReady` hooks query the database. */
+async function createReadyServer(context: ServerContext): Promise<FastifyInstance> {
+  const server = await createServer(context);
+  await server.ready();
+  return server;
+}
+
 /** Migrates the database, then starts the mail worker and the API. */
 export async function startServer(settings: Settings) {
-  await migrateDatabase(settings.DATABASE_URL).catch(throwMigrationError);
+  await retryTransientErrors(() => migrateDatabase(settings.DATABASE_URL)).catch(
+    throwMigrationError,
+  );
   const db = connectDatabase(settings.DATABASE_URL, {
     statement_timeout: DATABASE_TIMEOUT_MS,
     // Releases the row locks of a process whose host vanished in the middle of a transaction.
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: DATABASE_TIMEOUT_MS,
+    stream: () => createSocketWithTimeout(DATABASE_SOCKET_TIMEOUT_MS),
   });
   const mailTransport = createTransport({
     url: settings.SMTP_URL,
     connectionTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  const server = await createServer({ db, settings, getCurrentTime: () => new Date() });
-  const mailWorker = await startMailWorker(settings, mailTransport, server.log);
+  const context = { db, settings, getCurrentTime: () => new Date() };
+  const server = await retryTransientErrors(() => createReadyServer(context));
+  const mailWorker = await retryTransientErrors(() =>
+    startMailWorker(settings, mailTransport, server.log),
+  );
   await server.listen({ host: settings.HOST, port: settings.PORT });
 
   /** Finishes the requests and the mail in progress. */

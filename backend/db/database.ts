@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
@@ -15,6 +16,15 @@ function createTypeParsers(): pg.TypeOverrides {
   types.setTypeParser(TIMESTAMPTZ, value => new Date(value).toISOString());
   types.setTypeParser(INT8, Number);
   return types;
+}
+
+/**
+ * For a pool's `stream` option. A server-side timeout cannot end a query whose host has stopped
+ * answering, and pg's `query_timeout` would return that connection to the pool.
+ */
+export function createSocketWithTimeout(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy());
 }
 
 export function createPool(options: pg.PoolConfig): pg.Pool {

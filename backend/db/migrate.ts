@@ -3,7 +3,7 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { connectDatabase, type Database } from './database';
 import { migrationScripts } from './migrations';
 
-const MIGRATION_LOCK_ID = 7_401_001;
+export const MIGRATION_LOCK_ID = 7_401_001;
 
 async function migrateApplicationSchema(db: Database): Promise<void> {
   const migrations: Record<string, Migration> = {};

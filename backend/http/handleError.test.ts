@@ -4,7 +4,7 @@ import { expect, onTestFinished } from 'vitest';
 import { listenOnLoopback, LOOPBACK } from '../../dev/servers/listenOnLoopback';
 import { test } from '../../test/support/backendTest';
 import { createRequestSender } from '../../test/support/createRequestSender';
-import { connectDatabase } from '../db/database';
+import { connectDatabase, createSocketWithTimeout } from '../db/database';
 import { createHttpServer } from './createHttpServer';
 
 const serviceUnavailable = { status: 503, body: { code: 'service_unavailable' } };
@@ -41,6 +41,17 @@ test('a connection terminated inside a transaction gets 503', async ({ backend }
 test('a statement timeout gets 503', async ({ backend }) => {
   const response = await sendToHandler(() =>
     sql`set local statement_timeout = 1; select pg_sleep(30)`.execute(backend.db),
+  );
+  expect(response).toMatchObject(serviceUnavailable);
+});
+
+test('a database that sends no reply within the socket timeout gets 503', async ({ backend }) => {
+  const db = connectDatabase(backend.context.settings.DATABASE_URL, {
+    stream: () => createSocketWithTimeout(500),
+  });
+  onTestFinished(() => db.destroy());
+  const response = await sendToHandler(() =>
+    db.transaction().execute(transaction => sql`select pg_sleep(30)`.execute(transaction)),
   );
   expect(response).toMatchObject(serviceUnavailable);
 });

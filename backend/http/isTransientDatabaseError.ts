@@ -3,6 +3,7 @@ import pg from 'pg';
 /** SQLSTATE classes and codes. */
 const TRANSIENT_STATE_PREFIXES = [
   '08', // connection exception
+  '23503', // a referenced row was deleted concurrently, as by an account deletion or link
   '25006', // read-only transaction, as during a failover
   '25P03', // idle-in-transaction timeout
   '40', // deadlock or serialization failure

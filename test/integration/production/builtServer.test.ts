@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
+import { MIGRATION_LOCK_ID } from '../../../backend/db/migrate';
 import { defaultSettings } from '../../../dev/defaultSettings';
 import { residentLogin } from '../../../dev/sample/testLogins';
 import { buildImage } from '../../factories/science';
@@ -45,6 +46,23 @@ test('the server refuses to start without a setting, and names it', async ({ dep
 test('the server refuses to start without its database', async ({ deployment }) => {
   await deployment.allowConnections(false);
   await expect(deployment.startServer()).rejects.toThrow(/code 1:.*DATABASE_URL/s);
+});
+
+test('the server starts although its connection drops during start-up', async ({ deployment }) => {
+  const { db } = deployment.context;
+  const lockHolder = await db.startTransaction().execute();
+  await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_ID})`.execute(lockHolder);
+  const serverPromise = deployment.startServer();
+  const terminateBlocked = sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and wait_event = 'advisory'`;
+  await expect
+    .poll(async () => (await terminateBlocked.execute(db)).rows, pollOptions)
+    .toHaveLength(1);
+  await lockHolder.commit().execute();
+
+  const server = await serverPromise;
+  expect((await server.sendRequest('GET /health')).status).toBe(200);
 });
 
 test('a new deployment has no account', async ({ deployment }) => {
