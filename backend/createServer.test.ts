@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { insertAccount } from '../test/factories/accounts';
 import { test } from '../test/support/backendTest';
 import type { TestBackend } from '../test/support/startTestBackend';
 
@@ -21,6 +22,12 @@ test('/openapi.json describes the routes and the bearer scheme', async ({ backen
   const { body } = await backend.sendRequest('GET /openapi.json');
   expect(body.paths['/health'].get.responses).toHaveProperty('200');
   expect(body.components.securitySchemes.bearerAuth).toEqual({ type: 'http', scheme: 'bearer' });
+});
+
+test('a call without a body may carry the JSON content type', async ({ backend }) => {
+  const { token } = await insertAccount(backend.context);
+  const headers = { 'content-type': 'application/json' };
+  expect((await backend.sendRequest('POST /auth/logout', { token, headers })).status).toBe(204);
 });
 
 describe('without a trusted proxy', () => {

@@ -4,6 +4,7 @@ import type { Account } from '../modules/accounts/sessions';
 import { assertStorable } from './assertStorable';
 import { handleError } from './handleError';
 import { createNotFoundError } from './RefusalError';
+import { registerJsonParser } from './registerJsonParser';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 
@@ -44,6 +45,7 @@ export function createHttpServer(
   });
   server.decorate('findAccount', findAccount);
   server.decorateRequest('account');
+  registerJsonParser(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

@@ -18,7 +18,7 @@ export function registerCourseHandlers(server: FastifyInstance, state: MemorySta
 
   function createRegistration(userId: string, request: RegistrationRequest): void {
     const course = courses.get(request.eventId);
-    if (!course) throw createNotFoundError();
+    if (!course) throw new RefusalError({ code: 'course_unknown' }, 404);
     const roster = [...registrations.values()].filter(entry => entry.eventId === course.id);
     const violation = checkRegistration(request, {
       userId,

@@ -1,4 +1,5 @@
 export const courseMessages = {
+  course_unknown: 'We could not find that course. Choose one from the list.',
   course_started: 'This course has already started.',
   course_cancelled: 'The agency has canceled this course.',
   course_full: 'The last seat was just taken. You can join the waitlist instead.',

@@ -28,6 +28,7 @@ const placesQuerySchema = z
       'place_radius_invalid',
     ).describe('Kilometers, inclusive; 25 by default'),
     types: typesParameter.describe(`Comma-separated layers: ${placeTypes.join(', ')}`),
+    'types[]': typesParameter.describe('The same, as axios serializes an array'),
   })
   .superRefine((query, context) => {
     if ([query.lat, query.lng, query.radius].every(value => value === undefined)) return;
@@ -35,7 +36,8 @@ const placesQuerySchema = z
       if (query[name] !== undefined) continue;
       context.addIssue({ code: 'custom', path: [name], message: 'place_position_incomplete' });
     }
-  });
+  })
+  .transform(({ 'types[]': typesArray, types = typesArray, ...query }) => ({ ...query, types }));
 
 export type PlacesRequestQuery = z.output<typeof placesQuerySchema>;
 

@@ -21,6 +21,13 @@ export const observationSubmissionSchema = positionSchema.extend({
 
 export type ObservationSubmission = z.infer<typeof observationSubmissionSchema>;
 
+/** A request's `photoUris` name files on the phone, so the server checks only their count. */
+export const observationRequestSchema = observationSubmissionSchema
+  .extend({
+    photoUris: z.array(z.string()).max(MAX_PHOTO_COUNT, 'observation_too_many_photos').optional(),
+  })
+  .transform(({ photoUris, ...submission }) => submission);
+
 /** The server stores only sent observations. Queued and failed ones stay in the phone's outbox. */
 export const sentObservationSchema = observationSubmissionSchema.extend({
   userId: z.string(),

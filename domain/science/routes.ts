@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../contract/idParams';
 import type { Route } from '../contract/route';
-import { observationSubmissionSchema, sentObservationSchema } from './observation';
+import { observationRequestSchema, sentObservationSchema } from './observation';
 import { projectIdSchema, projectSchema } from './project';
 import { taxonSchema } from './taxon';
 
@@ -54,7 +54,7 @@ export const scienceRoutes = {
     path: '/observations',
     summary: 'Submit an observation, after uploading its photos',
     access: 'account',
-    body: observationSubmissionSchema,
+    body: observationRequestSchema,
     response: sentObservationSchema,
   },
   listObservations: {

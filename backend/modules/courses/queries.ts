@@ -2,7 +2,7 @@ import type { Course } from '../../../domain/courses/course';
 import type { Registration } from '../../../domain/courses/registration';
 import type { DataContext } from '../../context';
 import type { Database } from '../../db/database';
-import { createNotFoundError } from '../../http/RefusalError';
+import { createNotFoundError, RefusalError } from '../../http/RefusalError';
 
 export function listOpenCourses({ db, getCurrentTime }: DataContext): Promise<Course[]> {
   return db
@@ -22,7 +22,7 @@ export function lockCourse(transaction: Database, courseId: string): Promise<Cou
     .selectAll()
     .where('id', '=', courseId)
     .forUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .executeTakeFirstOrThrow(() => new RefusalError({ code: 'course_unknown' }, 404));
 }
 
 export async function adjustSeatsTaken(db: Database, courseId: string, delta: number) {

@@ -53,7 +53,7 @@ describeContract('courses', test => {
     ['course_started', { start: PAST }, {}],
     ['course_cancelled', { cancelledAt: PAST }, {}],
     ['course_full', { seatsTaken: 20 }, { requiresSeat: true }],
-    ['not_found', {}, { eventId: 'unknown' }],
+    ['course_unknown', {}, { eventId: 'unknown' }],
     ['account_birth_date_in_future', {}, { participantDob: '2999-01-01' }],
   ])(
     'refuses with %s',

@@ -105,6 +105,12 @@ describeContract('community science', test => {
     });
   });
 
+  test('reads a null optional field as absent', async ({ server, account }) => {
+    await addProject(server);
+    const body = buildObservation({ notes: null, photoUris: null });
+    expect((await postObservation(server, account, body)).body).toMatchObject({ notes: '' });
+  });
+
   test('counts a replayed observation once', async ({ server, account }) => {
     await addProject(server);
     const body = buildObservation();
@@ -118,6 +124,7 @@ describeContract('community science', test => {
   test.for([
     [{ count: 0 }, {}, 'from 1 to 9,999'],
     [{ count: 10_000 }, {}, 'from 1 to 9,999'],
+    [{ photoUris: Array(4).fill('file:///photo.jpg') }, {}, 'up to 3 photos'],
     [{ observedAt: '2999-01-01T00:00:00Z' }, {}, 'in the future'],
     [{ taxonId: moose.id }, {}, 'Lake Birds does not cover this species.'],
     [{ taxonId: 99 }, { taxonIds: [] }, 'not on the agency’s list'],

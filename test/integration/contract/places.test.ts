@@ -62,6 +62,19 @@ describeContract('places', test => {
     expect(getIds(response)).toEqual(['near', 'area', 'far']);
   });
 
+  test.for(['types=wma&types=water_access', 'types[]=wma&types[]=water_access'])(
+    '%s selects both types',
+    async (query, { server }) => {
+      for (const type of ['stocked_water', 'water_access', 'wma']) {
+        await publishPlace(server, { id: type, type });
+      }
+
+      const response = await server.sendRequest(`${NEAR_AUGUSTA}&${query}`);
+
+      expect(getIds(response).sort()).toEqual(['water_access', 'wma']);
+    },
+  );
+
   test('a position alone lists every type within 25 km', async ({ server }) => {
     await publishPlace(server, { id: 'inside', type: 'wma', ...offsetNorth(AUGUSTA, 24) });
     await publishPlace(server, { id: 'outside', ...offsetNorth(AUGUSTA, 26) });
