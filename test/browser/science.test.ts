@@ -72,6 +72,17 @@ test('a sent observation shows its thumbnail offline after a restart', async ({
   await expect(getLoonCard(page).getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 240);
 });
 
+test('My observations leads to a draft after a restart', async ({ app, backend, page }) => {
+  await openForm(app, backend);
+  await chooseLoon(app, page);
+  await app.pressButton('Back');
+
+  await app.restart();
+  await openMyObservations(app);
+  await app.pressButton(/^Continue your draft/);
+  await expect(page.getByRole('button', { name: 'Species: Common loon' })).toBeVisible();
+});
+
 test('the form takes at most three photos', async ({ app, backend, page }) => {
   await openForm(app, backend);
   await choosePhotos(app, page, Array(4).fill(await buildImage().jpeg().toBuffer()));

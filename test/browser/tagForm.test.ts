@@ -1,6 +1,6 @@
 import { listTags } from '../../backend/modules/tags/queries';
 import { AUGUSTA, offsetNorth } from '../factories/places';
-import { CONWAY_NEW_HAMPSHIRE } from '../factories/tags';
+import { CONWAY_NEW_HAMPSHIRE, HUNT_MORNING } from '../factories/tags';
 import { expect, test } from '../support/browserTest';
 import { chooseBird, dropPinOnTown, openAsHunter, reviewAndSubmit } from '../support/fieldFlows';
 
@@ -98,4 +98,35 @@ test('a time picked on the day clocks go back is Maine’s time', async ({ app, 
   expect(await listTags(backend.db, account)).toMatchObject([
     { takenAt: '2027-11-07T04:07:00.000Z' },
   ]);
+});
+
+test.describe('a form opened the evening before', () => {
+  test.beforeEach(async ({ app, backend }) => {
+    await openAsHunter(app, backend, { time: '2027-05-04T01:00:00Z' });
+    await app.pressButton(/^Tag a turkey/);
+    await expect(app.getText('GPS, accurate to 8 m')).toBeVisible();
+    await app.setDevice({ accuracyMeters: 20 });
+  });
+
+  test('takes a new time and fix if it was not edited', async ({ app, page }) => {
+    await app.setTime(HUNT_MORNING);
+    await expect(page.getByRole('button', { name: 'Date: May 4, 2027' })).toBeVisible();
+    await expect(app.getText('GPS, accurate to 20 m')).toBeVisible();
+  });
+
+  test('is not resumed after a restart if it was not edited', async ({ app, page }) => {
+    await app.restart();
+    await app.setTime(HUNT_MORNING);
+    await app.pressButton(/^Tag a turkey/);
+    await expect(page.getByRole('button', { name: 'Date: May 4, 2027' })).toBeVisible();
+  });
+
+  test('is resumed, naming its time and place, if it was edited', async ({ app, page }) => {
+    await chooseBird(page, 'Tom');
+    await app.pressButton('Back');
+    await app.setTime(HUNT_MORNING);
+    await app.restart();
+    await app.pressButton(/^Tag a turkey/);
+    await expect(app.getText(/^May 3, 2027, 9:0\d PM · Near Augusta/)).toBeVisible();
+  });
 });

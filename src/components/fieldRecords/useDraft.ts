@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { usePersistedValue } from '../../hooks/usePersistedValue';
 import type { DraftStore } from '../../services/field/drafts/createDraftStore';
-import type { Draft } from '../../services/field/drafts/draft';
+import { isDraftExpired, type Draft } from '../../services/field/drafts/draft';
 
 interface DraftService<T extends Draft> {
   drafts: DraftStore<T>;
@@ -18,40 +20,59 @@ export interface DraftEditor<T extends Draft> {
   restartDraft(): Promise<void>;
 }
 
+/** A form can mount under other screens, as when a purchase there supplies its permit. */
+function useHasBeenFocused(): boolean {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return hasBeenFocused;
+}
+
 /**
- * Opens a draft for the life of a form. Leaving discards a draft that was never edited, so that a
- * glance at the form does not fix the next record's time and position. Memoize `openDraft`.
+ * Opens a draft when the form first has the focus. An unedited draft is discarded on unmount and on
+ * expiry, so that its time and position do not carry over to a later record. Memoize `openDraft`.
  */
 export function useDraft<T extends Draft>(
   { drafts, discardDraft }: DraftService<T>,
   openDraft: () => T,
 ): DraftEditor<T> | null {
   const savedDrafts = usePersistedValue(drafts.store);
+  const hasBeenFocused = useHasBeenFocused();
+  const now = useCurrentTime();
   const [opened, setOpened] = useState<{ draft: T; isResumed: boolean } | null>(null);
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
+    if (!hasBeenFocused) return;
     const earlierDrafts = drafts.getDrafts();
-    const draft = openDraft();
-    setOpened({ draft, isResumed: earlierDrafts.includes(draft) });
+    const openedDraft = openDraft();
+    setOpened({ draft: openedDraft, isResumed: earlierDrafts.includes(openedDraft) });
     return () => {
-      if (drafts.findDraft(draft.id)?.isEdited === false) void discardDraft(draft.id);
+      if (drafts.findDraft(openedDraft.id)?.isEdited === false) void discardDraft(openedDraft.id);
     };
-  }, [drafts, discardDraft, openDraft, restartCount]);
+  }, [drafts, discardDraft, openDraft, hasBeenFocused, restartCount]);
 
-  if (!opened) return null;
   // A submitted draft leaves the store, and its last version stays on screen during the transition.
-  const draft = savedDrafts.find(({ id }) => id === opened.draft.id) ?? opened.draft;
-  if (draft !== opened.draft) setOpened({ ...opened, draft });
+  const draft = savedDrafts.find(({ id }) => id === opened?.draft.id) ?? opened?.draft;
 
+  async function restartDraft(id: string): Promise<void> {
+    await discardDraft(id);
+    setRestartCount(count => count + 1);
+  }
+
+  const expiredDraftId = draft && isDraftExpired(draft, now) ? draft.id : null;
+  const restartExpiredDraft = useEffectEvent(restartDraft);
+  useEffect(() => {
+    if (expiredDraftId) void restartExpiredDraft(expiredDraftId);
+  }, [expiredDraftId]);
+
+  if (!opened || !draft || expiredDraftId) return null;
+  if (draft !== opened.draft) setOpened({ ...opened, draft });
   return {
     draft,
     isResumed: opened.isResumed,
     editDraft: changes => void drafts.updateDraft(draft.id, { ...changes, isEdited: true }),
     prefillDraft: changes => void drafts.updateDraft(draft.id, changes),
-    async restartDraft() {
-      await discardDraft(draft.id);
-      setRestartCount(count => count + 1);
-    },
+    restartDraft: () => restartDraft(draft.id),
   };
 }

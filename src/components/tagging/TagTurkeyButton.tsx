@@ -6,6 +6,7 @@ import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { useServices } from '../../hooks/useServices';
 import { useTurkeyPermits } from '../../hooks/useTurkeyPermits';
 import { joinFacts } from '../../i18n/describePlace';
+import { isResumableDraft } from '../../services/field/drafts/draft';
 import { Column } from '../common/Column';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -20,7 +21,7 @@ export function TagTurkeyButton() {
   const navigation = useNavigation();
   const activePermits = useTurkeyPermits().permits.filter(permit => permit.isActive);
   const drafts = usePersistedValue(useServices().field.tagging.drafts.store);
-  const hasDraft = drafts.some(draft => draft.isEdited && !draft.correctedId);
+  const hasDraft = drafts.some(isResumableDraft);
   if (activePermits.length === 0) return null;
 
   const remainingTagCount = sumRemainingTags(activePermits);

@@ -17,11 +17,11 @@ export function listTagFacts(tag: TagSubmission, license: License | undefined) {
   const facts = [
     { label: t('tagging.fields.sexAge'), value: joinFacts([bird.name, bird.description, weight]) },
     { label: t('tagging.fields.takenAt'), value: formatDateTime(tag.takenAt, region.timeZone) },
-    { label: t('tagging.fields.position'), value: joinFacts([...positionFacts]) },
+    { label: t('tagging.fields.position'), value: [...positionFacts].join('\n') },
     { label: t('tagging.detail.holder'), value: license?.holderName ?? '' },
     {
       label: t('tagging.fields.licenseId'),
-      value: joinFacts([license?.productName, license?.number]),
+      value: license ? `${license.productName}\n${license.number}` : '',
     },
   ];
   return facts.filter(({ value }) => value !== '');

@@ -38,7 +38,7 @@ export const outbox = {
   },
   draft: {
     title: 'Your saved draft',
-    message: 'It keeps the time and place you had. Check that they are still right.',
+    message: '{{facts}}. Check that the time and place are still right.',
     startOver: 'Start over',
     confirmTitle: 'Start over?',
     confirmMessage: 'This draft will be deleted, with its time and place.',

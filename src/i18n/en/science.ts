@@ -69,7 +69,7 @@ export const science = {
     description: 'What you reported, sent or waiting',
     seenCount: '{{count, number}} seen',
     emptyTitle: 'No observations yet',
-    emptyMessage: 'Join a project, then report the wildlife you see.',
+    emptyMessage: 'The wildlife you report to a project shows here.',
     chooseProject: 'For which project?',
     browse: 'Browse projects',
     guestTitle: 'Sign in to see your observations',

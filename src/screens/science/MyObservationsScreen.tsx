@@ -4,6 +4,7 @@ import { ListScreen } from '../../components/common/ListScreen';
 import { Screen } from '../../components/common/Screen';
 import { SignInPrompt } from '../../components/common/SignInPrompt';
 import { QueuedItemsNotice } from '../../components/outbox/QueuedItemsNotice';
+import { DraftLinks } from '../../components/science/DraftLinks';
 import { ObservationCard } from '../../components/science/ObservationCard';
 import { ReportButton } from '../../components/science/ReportButton';
 import { useObservations } from '../../hooks/useObservations';
@@ -44,6 +45,7 @@ export function MyObservationsScreen() {
       }
       footer={<ReportButton />}
     >
+      <DraftLinks />
       <QueuedItemsNotice />
     </ListScreen>
   );

@@ -19,6 +19,7 @@ import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { useProjects } from '../../hooks/useProjects';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/ScreenRegistry';
+import { isResumableDraft } from '../../services/field/drafts/draft';
 import { hubColors, radii } from '../../theme';
 
 export function ProjectScreen({ navigation, route }: RootScreenProps<'Project'>) {
@@ -28,7 +29,7 @@ export function ProjectScreen({ navigation, route }: RootScreenProps<'Project'>)
   const { projectId } = route.params;
   const { state, findProject, hasJoined } = useProjects();
   const hasDraft = usePersistedValue(field.observing.drafts.store).some(
-    draft => draft.projectId === projectId && draft.isEdited && !draft.correctedId,
+    draft => draft.projectId === projectId && isResumableDraft(draft),
   );
   const joining = useMutation({
     mutationFn: () => field.joinProject(projectId),

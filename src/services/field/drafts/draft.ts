@@ -3,6 +3,9 @@ import { z } from 'zod';
 import type { Timestamp } from '../../../../domain/dates/timestamp';
 import { positionSchema, type Position } from '../../../../domain/geo/position';
 
+/** Longer than the way back from the field, and shorter than a night. */
+const UNEDITED_DRAFT_LIFETIME_MS = 4 * 3_600_000;
+
 const draftPositionSchema = positionSchema.extend({
   /** Null for a dropped pin. */
   accuracyMeters: z.number().nullable(),
@@ -26,6 +29,17 @@ export type Draft = z.infer<typeof draftSchema>;
 
 export function buildDraft(occurredAt: Timestamp): Draft {
   return { id: createUuid(), correctedId: null, isEdited: false, occurredAt, position: null };
+}
+
+/** Whether the draft is a new record that holds the user's input. */
+export function isResumableDraft({ isEdited, correctedId }: Draft): boolean {
+  return isEdited && correctedId === null;
+}
+
+/** Only a draft without user input expires. */
+export function isDraftExpired({ isEdited, correctedId, occurredAt }: Draft, now: Date): boolean {
+  if (isEdited || correctedId !== null) return false;
+  return now.getTime() - Date.parse(occurredAt) > UNEDITED_DRAFT_LIFETIME_MS;
 }
 
 /** A correction has a new id, because the rejected id is bound to the rejected body. */
