@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.largeTouchTarget,
     padding: 12,
   },
-  value: { flex: 1 },
+  // With `flex: 1`, Yoga would leave the text out of the field's intrinsic width.
+  value: { flexShrink: 1, marginRight: 'auto' },
 });

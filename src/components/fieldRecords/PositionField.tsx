@@ -102,16 +102,17 @@ export function PositionField({ editor, error }: PositionFieldProps) {
           />
         )}
       </Card>
-      <PositionPicker
-        isVisible={isPickerVisible}
-        title={t('outbox.position.dropPin')}
-        initialPosition={position}
-        onConfirm={pinPosition => {
-          setIsPickerVisible(false);
-          dropPin(pinPosition);
-        }}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {isPickerVisible && (
+        <PositionPicker
+          title={t('outbox.position.dropPin')}
+          initialPosition={position}
+          onConfirm={pinPosition => {
+            setIsPickerVisible(false);
+            dropPin(pinPosition);
+          }}
+          onClose={() => setIsPickerVisible(false)}
+        />
+      )}
     </Field>
   );
 }

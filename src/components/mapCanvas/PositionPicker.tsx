@@ -1,25 +1,21 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { isInsideBoundary } from '../../../domain/geo/boundary';
 import { getCircleBox } from '../../../domain/geo/boundingBox';
 import type { Position } from '../../../domain/geo/position';
 import { stateBoundary } from '../../../region/boundary';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
+import { FullScreenModal } from '../common/FullScreenModal';
 import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Row';
-import { Text } from '../common/Text';
 import { CenterPin } from './CenterPin';
 import { MapCanvas, type MapCanvasHandle } from './MapCanvas';
 import { PositionSummary } from './PositionSummary';
 import { TownSearch } from './TownSearch';
 
 interface PositionPickerProps {
-  isVisible: boolean;
   title: string;
   /** Null, or a position outside the state, opens on the whole state with nothing chosen. */
   initialPosition: Position | null;
@@ -34,9 +30,14 @@ const zoomButtonsSize = {
   height: 2 * (spacing.mapInset + sizes.largeTouchTarget),
 };
 
-function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionPickerProps) {
+/** A full-screen map on which the user pans under a fixed pin, taps a spot or jumps to a town. */
+export function PositionPicker({
+  title,
+  initialPosition,
+  onConfirm,
+  onClose,
+}: PositionPickerProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [position, setPosition] = useState(() =>
     initialPosition && isInsideBoundary(initialPosition, stateBoundary) ? initialPosition : null,
@@ -49,29 +50,7 @@ function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionP
   }
 
   return (
-    <View
-      style={[
-        styles.page,
-        {
-          paddingTop: insets.top,
-          paddingRight: insets.right,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-        },
-      ]}
-    >
-      <Row style={styles.header}>
-        <Text
-          variant="heading"
-          color="heading"
-          role="heading"
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.large} />
-      </Row>
+    <FullScreenModal title={title} onClose={onClose}>
       <TownSearch onSelect={town => movePin(town, TOWN_ZOOM)}>
         <Column fills>
           <MapCanvas
@@ -111,31 +90,11 @@ function PickerContent({ title, initialPosition, onConfirm, onClose }: PositionP
           />
         </Column>
       </TownSearch>
-    </View>
-  );
-}
-
-/** A full-screen map on which the user pans under a fixed pin, taps a spot or jumps to a town. */
-export function PositionPicker(props: PositionPickerProps) {
-  const isMotionReduced = useReducedMotion();
-  return (
-    <Modal
-      visible={props.isVisible}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'slide'}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <PickerContent {...props} />
-    </Modal>
+    </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
-  header: { paddingLeft: spacing.gutter, paddingRight: 4 },
-  title: { flex: 1 },
   large: { width: sizes.largeTouchTarget, height: sizes.largeTouchTarget },
   zoomButtons: { position: 'absolute', top: spacing.mapInset, right: spacing.mapInset },
   footer: {

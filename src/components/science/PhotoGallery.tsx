@@ -23,6 +23,7 @@ function FullPhoto({ photo, index }: { photo: PhotoReference; index: number }) {
         {uri ? (
           <Image
             source={{ uri }}
+            accessible
             aria-label={label}
             resizeMode="contain"
             style={StyleSheet.absoluteFill}

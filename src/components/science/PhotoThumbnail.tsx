@@ -19,6 +19,7 @@ export function PhotoThumbnail({ photo, index, width = '100%' }: PhotoThumbnailP
       {uri ? (
         <Image
           source={{ uri }}
+          accessible
           aria-label={t('science.photos.label', { number: index + 1 })}
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}
