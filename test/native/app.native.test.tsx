@@ -95,6 +95,14 @@ describeOnPlatform('android', () => {
     expect(getRootNavigation().getState().routes).toMatchObject([{ name: 'Tabs' }]);
   });
 
+  test('the back button closes the map search', async () => {
+    await openTab('Map');
+    fireEvent.changeText(screen.getByLabelText('Search towns and places'), 'pond');
+    await pressBackButton();
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+    expect(screen.getByLabelText('Search towns and places')).toHaveDisplayValue('');
+  });
+
   test('the back button asks before it discards typed text', async () => {
     await signInAsResident();
     await openScreen('Profile');

@@ -22,7 +22,8 @@ export function ResultMap({ results, selectedPlaceId, insets, isCovered }: Resul
   const openPlace = useOpenPlace();
   const pins = useMemo(() => matches.map(convertToPin), [matches]);
   return (
-    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+    // Were it collapsable, each change of `aria-hidden` would reparent the native web view.
+    <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
       <MapCanvas
         ref={area.mapRef}
         pins={pins}

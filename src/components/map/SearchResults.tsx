@@ -2,7 +2,9 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import type { Town } from '../../../domain/geo/position';
+import { listStockedSpecies } from '../../../domain/places/listStockedSpecies';
 import type { PlaceMatch } from '../../../domain/places/placeQuery';
+import { createNameSearch } from '../../../domain/text/createNameSearch';
 import { useToday } from '../../hooks/useToday';
 import { describeOffset, describePlaceType, joinFacts } from '../../i18n/describePlace';
 import { searchTowns } from '../../services/places/searchTowns';
@@ -20,12 +22,14 @@ import type { MapResults } from './useMapResults';
 import { useOpenPlace } from './useOpenPlace';
 
 const MAX_TOWN_COUNT = 3;
+const MAX_SPECIES_COUNT = 4;
 const MAX_PLACE_COUNT = 40;
 
 interface SearchResultsProps {
   query: string;
   results: MapResults;
   onSelectTown(town: Town): void;
+  onSelectSpecies(species: string): void;
 }
 
 function PlaceResultRow({ match }: { match: PlaceMatch }) {
@@ -59,8 +63,13 @@ function PlaceResultRow({ match }: { match: PlaceMatch }) {
   );
 }
 
-/** Towns, then places of every layer at any distance. */
-export function SearchResults({ query, results, onSelectTown }: SearchResultsProps) {
+/** Towns, stocked species, then places of every layer at any distance. */
+export function SearchResults({
+  query,
+  results,
+  onSelectTown,
+  onSelectSpecies,
+}: SearchResultsProps) {
   const { t } = useTranslation();
   const today = useToday();
   const scrollProps = useScrollProps();
@@ -68,6 +77,14 @@ export function SearchResults({ query, results, onSelectTown }: SearchResultsPro
   const { origin } = results;
   const index = results.places.data;
   const towns = useMemo(() => searchTowns(text, MAX_TOWN_COUNT), [text]);
+  const searchSpecies = useMemo(
+    () =>
+      createNameSearch(listStockedSpecies(index?.places ?? [], today), {
+        getNames: name => [name],
+      }),
+    [index, today],
+  );
+  const species = searchSpecies(text, { limit: MAX_SPECIES_COUNT });
   const matches = useMemo(
     () => index?.searchPlaces(text, { origin, today }, MAX_PLACE_COUNT) ?? [],
     [index, text, origin, today],
@@ -83,6 +100,20 @@ export function SearchResults({ query, results, onSelectTown }: SearchResultsPro
       <Column gap={spacing.betweenCards}>
         {!index && <Notice message={t('map.search.townsOnly')} />}
         {towns.length > 0 && <TownList towns={towns} onSelect={onSelectTown} />}
+        {species.length > 0 && (
+          <RowGroup>
+            {species.map(name => (
+              <ListRow
+                key={name}
+                icon="filter-variant"
+                iconColor="water"
+                label={name}
+                description={t('map.search.speciesDescription')}
+                onPress={() => onSelectSpecies(name)}
+              />
+            ))}
+          </RowGroup>
+        )}
         {matches.length > 0 && (
           <RowGroup>
             {matches.map(match => (
@@ -90,7 +121,7 @@ export function SearchResults({ query, results, onSelectTown }: SearchResultsPro
             ))}
           </RowGroup>
         )}
-        {towns.length + matches.length === 0 && (
+        {towns.length + species.length + matches.length === 0 && (
           <EmptyState
             icon="map-search-outline"
             title={t('map.search.noMatchTitle')}

@@ -17,6 +17,9 @@ const buttonsSize = {
   height: spacing.mapInset + 3 * sizes.touchTarget + 2 * BUTTON_GAP,
 };
 
+/** Keeps the outermost pins whole, and clear of the buttons and the map's credit line. */
+const frameInsets = { top: 16, right: buttonsSize.width, bottom: 40, left: 16 };
+
 interface FramedPlacesMapProps {
   /** What the map shows, for screen readers. */
   name: string;
@@ -43,7 +46,7 @@ export function FramedPlacesMap(props: FramedPlacesMapProps) {
         selectedPinId={selectedPlaceId}
         userFix={origin?.source === 'device' ? origin : null}
         frame={getPlacesBounds(framedPins)}
-        insets={{ right: sizes.touchTarget }}
+        insets={frameInsets}
         controlSize={buttonsSize}
         accessibilityLabel={t('placeDetail.map.label', { name })}
         onPinPress={id => (id === selectedPlaceId ? onSelectedPress?.() : openPlace(id))}

@@ -106,8 +106,9 @@ export const map = {
   },
   search: {
     label: 'Search towns and places',
-    placeholder: 'Town, water or place',
+    placeholder: 'Town, water or fish',
     results: 'Search results',
+    speciesDescription: 'Waters stocked with this species',
     noMatchTitle: 'Nothing by that name',
     noMatchMessage: 'Check the spelling, or search for a town nearby.',
     townsOnly: 'Only towns can be searched until the places have downloaded.',
@@ -143,7 +144,7 @@ export const map = {
     newestFirst: 'newest first',
     sortLabel: 'Sort by',
     sortOrders: { nearest: 'Nearest', recent: 'Most recent' },
-    published: 'Agency published {{date}}',
+    published: 'Published {{date}}',
   },
   empty: {
     radiusTitle: 'No places in this radius — widen it',

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Town } from '../../../domain/geo/position';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
@@ -12,6 +12,7 @@ import { SearchResults } from '../../components/map/SearchResults';
 import { MapTray } from '../../components/map/tray/MapTray';
 import { useMapChoices } from '../../components/map/useMapChoices';
 import { useMapResults } from '../../components/map/useMapResults';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import type { TabParams } from '../../navigation/routes';
 import { clearedFilters } from '../../services/places/mapChoices';
@@ -38,10 +39,20 @@ export function MapScreen({ navigation, route }: BottomTabScreenProps<TabParams,
     navigation.replaceParams(undefined);
   }, [route.params, navigation, updateChoices, recenter]);
 
-  function selectTown(town: Town): void {
+  const closeSearch = useCallback(() => {
     Keyboard.dismiss();
     setQuery('');
+  }, []);
+  useBackButton(view === 'search', closeSearch);
+
+  function selectTown(town: Town): void {
+    closeSearch();
     void chooseTown(town);
+  }
+
+  function selectSpecies(species: string): void {
+    closeSearch();
+    updateChoices({ ...clearedFilters, layers: ['stocked_water'], species: [species] });
   }
 
   return (
@@ -61,7 +72,12 @@ export function MapScreen({ navigation, route }: BottomTabScreenProps<TabParams,
           {view !== 'search' && <FilterBar results={results} />}
         </View>
         {view === 'search' && (
-          <SearchResults query={query} results={results} onSelectTown={selectTown} />
+          <SearchResults
+            query={query}
+            results={results}
+            onSelectTown={selectTown}
+            onSelectSpecies={selectSpecies}
+          />
         )}
         {view === 'list' && <PlaceList results={results} />}
         {view === 'map' && (
