@@ -15,13 +15,17 @@ const formats = [
   { name: 'tablet', width: 768, height: 1024, textScale: 1 },
 ];
 
-async function applyFormat(page: Page, { width, height, textScale }) {
-  await page.setViewportSize({ width, height });
-  await page.evaluate(value => window.preview.deviceSettings.setState(value), { textScale });
+export async function waitUntilDrawn(page: Page) {
   await page.waitForTimeout(SETTLE_MS);
   for (const frame of page.frames()) {
     await frame.locator('#map[aria-busy="true"]').waitFor({ state: 'hidden' });
   }
+}
+
+async function applyFormat(page: Page, { width, height, textScale }) {
+  await page.setViewportSize({ width, height });
+  await page.evaluate(value => window.preview.deviceSettings.setState(value), { textScale });
+  await waitUntilDrawn(page);
 }
 
 /**
