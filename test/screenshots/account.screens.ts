@@ -78,7 +78,7 @@ test('signed in', async ({ app, backend, page }) => {
   await captureScreen(page, 'account-delete');
   await app.pressButton('Continue to delete');
   await captureScreen(page, 'account-delete-confirm');
-  await app.pressButton('Keep account');
+  await app.pressButton('Keep it');
   await app.goOffline();
   await captureScreen(page, 'account-delete-offline');
 

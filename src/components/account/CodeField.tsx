@@ -1,8 +1,11 @@
+import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, type FormFieldProps } from '../form/FormTextField';
+import { FormTextField } from '../form/FormTextField';
 
-export function CodeField<Input extends FieldValues, Output>(props: FormFieldProps<Input, Output>) {
+export function CodeField<Input extends FieldValues, Output>(
+  props: Omit<ComponentProps<typeof FormTextField<Input, Output>>, 'label'>,
+) {
   const { t } = useTranslation();
   return (
     <FormTextField

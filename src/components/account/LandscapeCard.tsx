@@ -5,7 +5,7 @@ import { Landscape } from '../artwork/Landscape';
 import { Column } from '../common/Column';
 import { Text } from '../common/Text';
 
-/** In a shorter window the drawing would push a form's fields out of view. */
+/** In a shorter window, or with larger text, the drawing would push a form's fields out of view. */
 const MIN_WINDOW_HEIGHT_FOR_DRAWING = 640;
 
 interface LandscapeCardProps {
@@ -15,7 +15,8 @@ interface LandscapeCardProps {
 }
 
 export function LandscapeCard({ title, message, children }: LandscapeCardProps) {
-  const hasDrawing = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_DRAWING;
+  const { height, fontScale } = useWindowDimensions();
+  const hasDrawing = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_DRAWING;
   return (
     <View style={[styles.card, !hasDrawing && styles.filled]}>
       {hasDrawing && (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { linkConfirmationSchema, type CustomerClaim } from '../../../domain/accounts/customerLink';
 import { useServices } from '../../hooks/useServices';
-import { Screen } from '../common/Screen';
+import { FormScreen } from '../form/FormScreen';
 import { SubmitFooter } from '../form/SubmitFooter';
 import { useFormSubmission } from '../form/useFormSubmission';
 import { useSchemaForm } from '../form/useSchemaForm';
@@ -27,7 +27,7 @@ export function LinkCodeStep({ claim, maskedEmail, onBack }: AcceptedClaim & { o
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('account.link.title')}
       footer={<SubmitFooter label={t('account.link.submit')} submission={submission} />}
     >
@@ -41,6 +41,6 @@ export function LinkCodeStep({ claim, maskedEmail, onBack }: AcceptedClaim & { o
         resendCode={() => account.requestLinkCode(claim)}
         backAction={{ label: t('account.link.changeDetails'), onPress: onBack }}
       />
-    </Screen>
+    </FormScreen>
   );
 }

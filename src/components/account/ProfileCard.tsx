@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getInitials } from '../../../domain/accounts/personName';
 import { hasProfile, type User } from '../../../domain/accounts/user';
+import { region } from '../../../region/region';
 import { colors, radii, spacing } from '../../theme';
 import { buildPinePath } from '../artwork/buildPinePath';
 import { AttributeTag } from '../common/AttributeTag';
@@ -41,7 +42,10 @@ export function ProfileCard({ user }: { user: User }) {
       </Row>
       {hasProfile(user) && (
         <Row wraps>
-          <AttributeTag icon="home-outline" label={t(`account.residencies.${user.residency}`)} />
+          <AttributeTag
+            icon="home-outline"
+            label={t(`account.residencies.${user.residency}`, { regionName: region.name })}
+          />
           <Text variant="supporting">{`${user.city}, ${user.state}`}</Text>
         </Row>
       )}

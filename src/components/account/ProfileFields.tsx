@@ -43,7 +43,12 @@ export function ProfileFields({ form }: { form: UseFormReturn<Profile, unknown, 
         autoCorrect={false}
         {...getNextFieldProps(form, 'dob')}
       />
-      <BirthDateField control={control} name="dob" autoComplete="birthdate-full" />
+      <BirthDateField
+        control={control}
+        name="dob"
+        autoComplete="birthdate-full"
+        {...getNextFieldProps(form, 'street')}
+      />
       <Section title={t('account.profile.contact')}>
         <Column gap={spacing.betweenFields}>
           {addressFields.map(({ nextName, ...fieldProps }) => (
@@ -63,16 +68,19 @@ export function ProfileFields({ form }: { form: UseFormReturn<Profile, unknown, 
             label={t('account.fields.phone')}
             inputMode="tel"
             autoComplete="tel"
+            {...getNextFieldProps(form, 'residency')}
           />
         </Column>
       </Section>
-      {/* Last, because a choice cannot take focus to scroll its error into view. */}
       <FormChoiceField
         control={control}
         name="residency"
         label={t('account.fields.residency')}
         hint={t('account.fields.residencyHint', { regionName: region.name })}
-        options={residencies.map(value => ({ value, label: t(`account.residencies.${value}`) }))}
+        options={residencies.map(value => ({
+          value,
+          label: t(`account.residencies.${value}`, { regionName: region.name }),
+        }))}
       />
     </>
   );

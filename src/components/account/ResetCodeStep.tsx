@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { passwordResetSchema } from '../../../domain/accounts/credentials';
 import { useServices } from '../../hooks/useServices';
-import { Screen } from '../common/Screen';
+import { FormScreen } from '../form/FormScreen';
+import { getNextFieldProps } from '../form/getNextFieldProps';
 import { SubmitFooter } from '../form/SubmitFooter';
 import { useFormSubmission } from '../form/useFormSubmission';
 import { useSchemaForm } from '../form/useSchemaForm';
@@ -29,7 +30,7 @@ export function ResetCodeStep({ title, email, onBack }: ResetCodeStepProps) {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={title}
       footer={<SubmitFooter label={t('account.reset.submit')} submission={submission} />}
     >
@@ -38,7 +39,7 @@ export function ResetCodeStep({ title, email, onBack }: ResetCodeStepProps) {
         title={t('account.code.heading')}
         message={t('account.reset.codeMessage', { email })}
       />
-      <CodeField control={form.control} name="code" />
+      <CodeField control={form.control} name="code" {...getNextFieldProps(form, 'password')} />
       <PasswordField
         isNew
         control={form.control}
@@ -50,6 +51,6 @@ export function ResetCodeStep({ title, email, onBack }: ResetCodeStepProps) {
         resendCode={() => account.requestResetCode(email)}
         backAction={{ label: t('account.reset.changeEmail'), onPress: onBack }}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -6,9 +6,13 @@ import { isUpcoming, type Registration } from '../../../domain/courses/registrat
 import { region } from '../../../region/region';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { colors } from '../../theme';
 import { Button } from '../common/Button';
+import { Column } from '../common/Column';
+import { Icon } from '../common/Icon';
 import { RecordCard } from '../common/RecordCard';
 import { Row } from '../common/Row';
+import { Text } from '../common/Text';
 import { courseTypeStyles } from './courseTypeStyles';
 import { describeRegistrationStatus } from './describeRegistrationStatus';
 
@@ -30,10 +34,16 @@ export function RegistrationCard({ registration, onCancel }: RegistrationCardPro
       icon={courseTypeStyles[course.type].icon}
       title={course.title}
       subtitle={formatCourseStart(course, region.timeZone)}
-      facts={[participantName, course.venueTown]}
+      facts={[course.venueTown]}
       status={describeRegistrationStatus(registration, now)}
       number={isActive && position ? t('courses.registrations.position', { position }) : null}
     >
+      <Row gap={6} style={styles.participant}>
+        <Icon name="account-outline" />
+        <Column fills>
+          <Text variant="cardTitle">{participantName}</Text>
+        </Column>
+      </Row>
       <Row wraps>
         <Button
           label={t('courses.registrations.details')}
@@ -60,5 +70,6 @@ export function RegistrationCard({ registration, onCancel }: RegistrationCardPro
 }
 
 const styles = StyleSheet.create({
+  participant: { paddingTop: 8, borderTopWidth: 1, borderTopColor: colors.divider },
   action: { flexGrow: 1 },
 });

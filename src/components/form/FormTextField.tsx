@@ -1,6 +1,9 @@
+import { useImperativeHandle, useRef } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View, type TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from '../common/TextField';
 import { describeFieldError } from './describeFieldError';
+import { useFieldContainer } from './useFieldContainer';
 
 export interface FormFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -20,14 +23,26 @@ export function FormTextField<Input extends FieldValues, Output>({
   ...props
 }: FormTextFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
+  const { containerRef, scrollIntoView } = useFieldContainer();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      inputRef.current?.focus();
+      // An input that already has the focus sends no focus event.
+      scrollIntoView();
+    },
+  }));
+
   return (
-    <TextField
-      {...props}
-      ref={field.ref}
-      value={String(field.value ?? '')}
-      onChangeText={text => field.onChange(formatText ? formatText(text) : text)}
-      onBlur={field.onBlur}
-      error={describeFieldError(fieldState.error)}
-    />
+    <View ref={containerRef} collapsable={false} onFocus={scrollIntoView}>
+      <TextField
+        {...props}
+        ref={inputRef}
+        value={String(field.value ?? '')}
+        onChangeText={text => field.onChange(formatText ? formatText(text) : text)}
+        onBlur={field.onBlur}
+        error={describeFieldError(fieldState.error)}
+      />
+    </View>
   );
 }

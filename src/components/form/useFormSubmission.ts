@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useCurrentError } from '../../hooks/useCurrentError';
 import { ApiError } from '../../services/api/ApiError';
 
 /**
@@ -30,6 +31,8 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     },
   });
 
+  const currentError = useCurrentError(mutation.error);
+
   function submitValues(values: Output): void {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
@@ -39,7 +42,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   return {
     submit: () => void form.handleSubmit(submitValues)(),
     isPending: mutation.isPending,
-    error: getFieldErrors(mutation.error).length > 0 ? null : mutation.error,
+    error: getFieldErrors(currentError).length > 0 ? null : currentError,
     /** Pass to `DiscardGuard`. */
     hasUnsavedChanges: form.formState.isDirty && !mutation.isPending && !mutation.isSuccess,
   };

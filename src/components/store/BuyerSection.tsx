@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { UserWithProfile } from '../../../domain/accounts/user';
 import { formatDate } from '../../../domain/format/formatDate';
+import { region } from '../../../region/region';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
@@ -23,7 +24,7 @@ export function BuyerSection({ buyer }: { buyer: UserWithProfile }) {
           label={buyer.fullName}
           description={t('store.checkout.holderFacts', {
             dob: formatDate(buyer.dob),
-            residency: t(`store.checkout.holderResidencies.${buyer.residency}`),
+            residency: t(`account.residencies.${buyer.residency}`, { regionName: region.name }),
           })}
         />
         <ListRow

@@ -4,6 +4,7 @@ import type { Violation } from '../../../domain/rules/violation';
 import type { RequestedLine } from '../../../domain/store/order';
 import { useAccountGate } from '../../hooks/useAccountGate';
 import { OnlineButton } from '../common/OnlineButton';
+import { DoubleTapGuard } from '../form/DoubleTapGuard';
 import { PurchaseNotice } from './PurchaseNotice';
 import type { Purchase } from './usePurchase';
 
@@ -21,7 +22,7 @@ export function PayFooter({ purchase, lines, total, violation }: PayFooterProps)
   const runWithAccount = useAccountGate();
   const payLabel = t('store.checkout.pay', { total: formatMoney(total) });
   return (
-    <>
+    <DoubleTapGuard>
       <PurchaseNotice purchase={purchase} violation={violation} />
       <OnlineButton
         label={total > 0 ? payLabel : t('store.checkout.getFree')}
@@ -31,6 +32,6 @@ export function PayFooter({ purchase, lines, total, violation }: PayFooterProps)
         isBusy={purchase.isBusy}
         onPress={() => runWithAccount(() => purchase.purchaseLines(lines))}
       />
-    </>
+    </DoubleTapGuard>
   );
 }

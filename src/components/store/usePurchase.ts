@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useCurrentError } from '../../hooks/useCurrentError';
 import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { useServices } from '../../hooks/useServices';
 import type { RootParams } from '../../navigation/routes';
@@ -29,6 +30,7 @@ export function usePurchase() {
       }
     },
   });
+  const currentError = useCurrentError(error);
   const orderId = data?.order.id;
   const orders = usePersistedValue(store.orders.cache)?.data;
   const status = (orders?.find(order => order.id === orderId) ?? data?.order)?.status;
@@ -51,7 +53,7 @@ export function usePurchase() {
 
   return {
     purchaseLines: mutate,
-    error,
+    error: currentError,
     isBusy: isPending || (data !== undefined && !hasFailed),
     hasFailed,
     wasCancelled: data?.wasCancelled ?? false,

@@ -44,7 +44,7 @@ export function DecalCard({ vehicle }: { vehicle: Vehicle }) {
     <View style={[styles.decal, styles.backing]}>
       <View style={[styles.face, { backgroundColor: accent }]}>
         <GuillochePattern color={ground} />
-        <Row isSpread style={[styles.band, { backgroundColor: ground }]}>
+        <Row isSpread wraps style={[styles.band, { backgroundColor: ground }]}>
           <Text variant="title" maxFontSizeMultiplier={1} style={styles.regionName}>
             {region.name}
           </Text>
@@ -61,7 +61,7 @@ export function DecalCard({ vehicle }: { vehicle: Vehicle }) {
             {t('vehicles.decal.number')}
           </Text>
         </Column>
-        <Row isSpread accessible style={[styles.band, { backgroundColor: ground }]}>
+        <Row isSpread wraps accessible style={[styles.band, { backgroundColor: ground }]}>
           <Text variant="section" color="text" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t(isExpired ? 'vehicles.decal.expired' : 'vehicles.decal.expires', {
               monthDay: formatDate(expires, 'monthDay'),

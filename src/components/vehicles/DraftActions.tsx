@@ -17,7 +17,9 @@ export function DraftActions({ draft }: { draft: Vehicle }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: useServices().vehicles.deleteDraft,
-    onSuccess: () => navigation.goBack(),
+    onSuccess() {
+      if (navigation.isFocused()) navigation.goBack();
+    },
   });
   return (
     <Column gap={spacing.betweenCards}>

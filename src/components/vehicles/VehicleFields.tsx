@@ -2,6 +2,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { propulsions, vehicleTypes, type VehicleDetails } from '../../../domain/vehicles/vehicle';
 import type { VehicleFormValues } from '../../../domain/vehicles/vehicleForm';
+import { ScreenIntro } from '../account/ScreenIntro';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormTextField } from '../form/FormTextField';
 import { getNextFieldProps } from '../form/getNextFieldProps';
@@ -19,6 +20,11 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
   const nameProps = { control, autoCapitalize: 'words', autoCorrect: false } as const;
   return (
     <>
+      <ScreenIntro
+        icon={vehicleIcons[type]}
+        title={t(`vehicles.form.headings.${type}`)}
+        message={t('vehicles.form.message')}
+      />
       <FormChoiceField
         control={control}
         name="type"
@@ -49,6 +55,7 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
         placeholder={t('vehicles.form.examples.year')}
         label={t('vehicles.fields.year')}
         inputMode="numeric"
+        {...getNextFieldProps(form, 'serial')}
       />
       <FormTextField
         control={control}
@@ -58,6 +65,7 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
         hint={t(isBoat ? 'vehicles.form.hullHint' : 'vehicles.form.vinHint')}
         autoCapitalize="characters"
         autoCorrect={false}
+        {...(isBoat && getNextFieldProps(form, 'lengthFt'))}
       />
       {isBoat && (
         <>

@@ -11,6 +11,7 @@ export const account = {
     fullName: 'Full name',
     birthDate: 'Date of birth',
     birthDatePlaceholder: 'MM/DD/YYYY',
+    birthDateHint: 'Month first, then day and year.',
     phone: 'Phone',
     street: 'Street or PO box',
     city: 'City or town',
@@ -22,7 +23,7 @@ export const account = {
     customerIdHint: 'Look on a past license or a letter from the agency.',
     surname: 'Last name',
   },
-  residencies: { resident: 'Resident', nonresident: 'Nonresident' },
+  residencies: { resident: '{{regionName}} resident', nonresident: 'Nonresident' },
   overview: {
     guestTitle: 'Carry it all with you',
     guestMessage: 'Buy licenses, tag a turkey, register a boat and book a course.',
@@ -53,8 +54,8 @@ export const account = {
     deletion: 'The agency has not received:\n{{itemList}}',
   },
   signIn: {
-    heading: 'Welcome back',
-    message: 'Sign in for your licenses, tags and registrations.',
+    heading: 'Welcome',
+    message: 'Sign in, or create an account if this is your first time.',
     expiredTitle: 'Your sign-in has expired',
     expiredMessage:
       'This happens after a password change or a long time away. Your wallet still works.',
@@ -129,8 +130,8 @@ export const account = {
     continue: 'Continue to delete',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'Enter the password for {{email}}.',
-    keep: 'Keep account',
-    confirm: 'Delete for good',
+    keep: 'Keep it',
+    confirm: 'Yes, delete',
     done: 'Your account is deleted',
   },
 } as const;

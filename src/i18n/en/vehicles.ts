@@ -40,6 +40,8 @@ export const vehicles = {
   form: {
     addTitle: 'New registration',
     editTitle: 'Edit draft',
+    headings: { snowmobile: 'Your snowmobile', atv: 'Your ATV', boat: 'Your boat' },
+    message: 'Copy the details from your bill of sale. You see the fee before you pay.',
     hullHint: 'Usually on the right side of the stern. Spaces and hyphens are fine.',
     vinHint: 'Stamped on the frame. Spaces and hyphens are fine.',
     examples: {

@@ -5,8 +5,8 @@ import { customerClaimSchema } from '../../../domain/accounts/customerLink';
 import { getSurname } from '../../../domain/accounts/personName';
 import { LinkCodeStep, type AcceptedClaim } from '../../components/account/LinkCodeStep';
 import { ScreenIntro } from '../../components/account/ScreenIntro';
-import { Screen } from '../../components/common/Screen';
 import { BirthDateField } from '../../components/form/BirthDateField';
+import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { getNextFieldProps } from '../../components/form/getNextFieldProps';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
@@ -33,7 +33,7 @@ export function LinkCustomerScreen() {
   if (acceptedClaim)
     return <LinkCodeStep {...acceptedClaim} onBack={() => setAcceptedClaim(null)} />;
   return (
-    <Screen
+    <FormScreen
       title={t('account.link.title')}
       footer={<SubmitFooter label={t('account.code.send')} submission={submission} />}
     >
@@ -62,6 +62,6 @@ export function LinkCustomerScreen() {
         {...getNextFieldProps(form, 'dob')}
       />
       <BirthDateField control={form.control} name="dob" autoComplete="birthdate-full" />
-    </Screen>
+    </FormScreen>
   );
 }

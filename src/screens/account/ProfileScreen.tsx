@@ -8,8 +8,8 @@ import { CustomerIdRow } from '../../components/account/CustomerIdRow';
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { ScreenIntro } from '../../components/account/ScreenIntro';
 import { RowGroup } from '../../components/common/RowGroup';
-import { Screen } from '../../components/common/Screen';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useFormSubmission } from '../../components/form/useFormSubmission';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -43,7 +43,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t(isSetup ? 'account.profile.setupTitle' : 'account.profile.editTitle')}
       footer={<SubmitFooter label={t('account.profile.submit')} submission={submission} />}
     >
@@ -57,6 +57,6 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
         <CustomerIdRow />
       </RowGroup>
       <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { EmailField } from '../../components/account/EmailField';
 import { ResetCodeStep } from '../../components/account/ResetCodeStep';
 import { ScreenIntro } from '../../components/account/ScreenIntro';
 import { Button } from '../../components/common/Button';
-import { Screen } from '../../components/common/Screen';
+import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useFormSubmission } from '../../components/form/useFormSubmission';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -29,7 +29,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
     return <ResetCodeStep title={title} email={recipient} onBack={() => setRecipient(null)} />;
   }
   return (
-    <Screen
+    <FormScreen
       title={title}
       footer={<SubmitFooter label={t('account.code.send')} submission={submission} />}
     >
@@ -50,6 +50,6 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
         size="small"
         onPress={() => void skipToCodeStep()}
       />
-    </Screen>
+    </FormScreen>
   );
 }

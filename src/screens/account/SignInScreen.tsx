@@ -10,7 +10,7 @@ import { UnsentItemsWarning } from '../../components/account/UnsentItemsWarning'
 import { useFinishAuthentication } from '../../components/account/useFinishAuthentication';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
-import { Screen } from '../../components/common/Screen';
+import { FormScreen } from '../../components/form/FormScreen';
 import { getNextFieldProps } from '../../components/form/getNextFieldProps';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useFormSubmission } from '../../components/form/useFormSubmission';
@@ -42,7 +42,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
     />
   );
   return (
-    <Screen
+    <FormScreen
       title={t('common.signIn')}
       headerAction={expiredUser && dismissButton}
       footer={<SubmitFooter label={t('common.signIn')} submission={submission} />}
@@ -78,7 +78,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
         label={t('common.createAccount')}
         onPress={() => navigation.replace('SignUp', { email: form.getValues('email') })}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

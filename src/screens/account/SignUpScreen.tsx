@@ -9,7 +9,7 @@ import { LandscapeCard } from '../../components/account/LandscapeCard';
 import { PasswordField } from '../../components/account/PasswordField';
 import { useFinishAuthentication } from '../../components/account/useFinishAuthentication';
 import { Button } from '../../components/common/Button';
-import { Screen } from '../../components/common/Screen';
+import { FormScreen } from '../../components/form/FormScreen';
 import { getNextFieldProps } from '../../components/form/getNextFieldProps';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useFormSubmission } from '../../components/form/useFormSubmission';
@@ -29,7 +29,7 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('common.createAccount')}
       footer={<SubmitFooter label={t('common.createAccount')} submission={submission} />}
     >
@@ -55,7 +55,7 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
         label={t('common.signIn')}
         onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -4,7 +4,6 @@ import { hasProfile } from '../../../domain/accounts/user';
 import { countSeatsLeft } from '../../../domain/courses/course';
 import { participantSchema, type Participant } from '../../../domain/courses/registration';
 import { suggestParticipants } from '../../../domain/courses/suggestParticipants';
-import { Screen } from '../../components/common/Screen';
 import { CourseHeading } from '../../components/courses/CourseHeading';
 import { CourseUnavailable } from '../../components/courses/CourseUnavailable';
 import { ParticipantChips } from '../../components/courses/ParticipantChips';
@@ -12,6 +11,8 @@ import { useCourse } from '../../components/courses/useCourse';
 import { WaitlistNotice } from '../../components/courses/WaitlistNotice';
 import { BirthDateField } from '../../components/form/BirthDateField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { DoubleTapGuard } from '../../components/form/DoubleTapGuard';
+import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { getNextFieldProps } from '../../components/form/getNextFieldProps';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
@@ -48,18 +49,25 @@ export function CourseRegistrationScreen({
     const { id } = await courses.registerParticipant(request);
     if (navigation.isFocused()) navigation.popTo('MyRegistrations', { newRegistrationId: id });
   });
+  function selectParticipant(participant: Participant | null): void {
+    form.reset(getFormValues(participant), { keepFieldsRef: true });
+    if (!participant) form.setFocus('participantName');
+  }
+
   if (!course) return <CourseUnavailable />;
 
   const actionLabel = t(seatsLeft > 0 ? 'courses.register' : 'courses.joinWaitlist');
   return (
-    <Screen
+    <FormScreen
       title={actionLabel}
       footer={
-        <SubmitFooter
-          label={actionLabel}
-          offlineMessage={t('courses.offline')}
-          submission={submission}
-        />
+        <DoubleTapGuard>
+          <SubmitFooter
+            label={actionLabel}
+            offlineMessage={t('courses.offline')}
+            submission={submission}
+          />
+        </DoubleTapGuard>
       }
     >
       <CourseHeading course={course} />
@@ -67,7 +75,7 @@ export function CourseRegistrationScreen({
       <ParticipantChips
         suggestions={suggestions}
         currentName={form.watch('participantName')}
-        onSelect={suggestion => form.reset(getFormValues(suggestion))}
+        onSelect={selectParticipant}
       />
       <FormTextField
         control={form.control}
@@ -81,6 +89,6 @@ export function CourseRegistrationScreen({
       />
       <BirthDateField control={form.control} name="participantDob" autoComplete="off" />
       <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -21,9 +21,11 @@ export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
   const { t } = useTranslation();
   const { cart } = useServices().store;
   const { token } = useSession();
-  const runWithAccount = useAccountGate();
   const context = usePurchaseContext();
   const { cartProducts } = context;
+  // A guest's age, residency and wallet are unknown until they sign in.
+  const violations = context.buyer ? findCartViolations(cartProducts, context) : [];
+  const runWithAccount = useAccountGate({ canResume: violations.length === 0 });
   const openStore = () => navigation.popTo('Store');
 
   if (cartProducts.length === 0) {
@@ -39,8 +41,6 @@ export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
     );
   }
 
-  // A guest's age, residency and wallet are unknown until they sign in.
-  const violations = context.buyer ? findCartViolations(cartProducts, context) : [];
   const productIds = cartProducts.map(product => product.id);
 
   function toSummaryLine(product: Product) {

@@ -22,7 +22,7 @@ import { useResource } from '../../hooks/useResource';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/ScreenRegistry';
 
-export function VehicleCheckoutScreen({ route }: RootScreenProps<'VehicleCheckout'>) {
+export function VehicleCheckoutScreen({ navigation, route }: RootScreenProps<'VehicleCheckout'>) {
   const { t } = useTranslation();
   const { vehicleId } = route.params;
   const purchase = usePurchase();
@@ -43,6 +43,10 @@ export function VehicleCheckoutScreen({ route }: RootScreenProps<'VehicleCheckou
     value: id,
     label: t('vehicles.checkout.choice', { name, price: formatMoney(price) }),
   }));
+  const editAction = {
+    label: t('vehicles.form.editTitle'),
+    onPress: () => navigation.navigate('VehicleForm', { vehicleId }),
+  };
   const payFooter = product && (
     <PayFooter
       purchase={purchase}
@@ -54,7 +58,12 @@ export function VehicleCheckoutScreen({ route }: RootScreenProps<'VehicleCheckou
 
   return (
     <Screen title={title} footer={payFooter}>
-      <VehicleCard vehicle={vehicle} />
+      <Section
+        title={t(`vehicles.form.headings.${vehicle.type}`)}
+        action={vehicle.status === 'draft' ? editAction : undefined}
+      >
+        <VehicleCard vehicle={vehicle} />
+      </Section>
       <Section title={t(products.length > 1 ? 'vehicles.checkout.choose' : 'store.checkout.order')}>
         {!productsState.data && <ResourcePlaceholder state={productsState} />}
         {productsState.data && products.length === 0 && (

@@ -4,8 +4,8 @@ import {
   createVehicleFormSchema,
   type VehicleFormValues,
 } from '../../../domain/vehicles/vehicleForm';
-import { Screen } from '../../components/common/Screen';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useFormSubmission } from '../../components/form/useFormSubmission';
 import { useRequestId } from '../../components/form/useRequestId';
@@ -46,17 +46,17 @@ export function VehicleFormScreen({ navigation, route }: RootScreenProps<'Vehicl
   const submission = useFormSubmission(form, async details => {
     if (draftId) {
       await vehicles.updateDraft(draftId, details);
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } else {
       const draft = await vehicles.createDraft(getRequestId(details), details);
-      navigation.replace('VehicleCheckout', { vehicleId: draft.id });
+      if (navigation.isFocused()) navigation.replace('VehicleCheckout', { vehicleId: draft.id });
     }
   });
 
   const title = t(draftId ? 'vehicles.form.editTitle' : 'vehicles.form.addTitle');
   if (!user) return <VehicleSignInScreen title={title} />;
   return (
-    <Screen
+    <FormScreen
       title={title}
       footer={
         <SubmitFooter
@@ -68,6 +68,6 @@ export function VehicleFormScreen({ navigation, route }: RootScreenProps<'Vehicl
     >
       <VehicleFields form={form} />
       <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }
