@@ -14,7 +14,7 @@ type HandlerInput<R extends Route> = RouteRequest<R> & {
 /** A Buffer is sent as it is, with the headers that the handler has set on `reply`. */
 type HandlerResult<R extends Route> = RouteResponse<R> | Buffer;
 
-async function authenticate(request: FastifyRequest): Promise<void> {
+async function authenticateRequest(request: FastifyRequest): Promise<void> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   request.account = token ? await request.server.findAccount(token) : undefined;
   if (!request.account) throw new RefusalError({ code: 'unauthorized' }, 401);
@@ -31,7 +31,7 @@ export function registerRoute<R extends Route>(
   server.route({
     method: route.method,
     url: route.path,
-    onRequest: needsAccount ? [authenticate] : [],
+    onRequest: needsAccount ? [authenticateRequest] : [],
     schema: {
       summary: route.summary,
       security: needsAccount ? [{ bearerAuth: [] }] : [],
