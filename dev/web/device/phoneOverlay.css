@@ -8,15 +8,16 @@
 
 .sample-mark {
   top: 0;
-  right: 0;
-  padding: 0 3px 0 4px;
-  border-radius: 0 0 0 4px;
+  left: 50%;
+  translate: -50%;
+  padding: 0 6px;
+  border-radius: 0 0 4px 4px;
   background: #c4a882;
-  font: 8px/11px PublicSans-Bold;
+  font: 8px/9px PublicSans-Bold;
   letter-spacing: 0.6px;
 }
 .sample-mark::before {
-  content: 'SAMPLE';
+  content: 'SAMPLE DATA';
 }
 
 .system-banner {
