@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onPress` and stays on the screen. Memoize it. */
+/** While `isEnabled`, `onPress` replaces the action of Android's back button. Memoize `onPress`. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
   useFocusEffect(
     useCallback(() => {

@@ -44,7 +44,7 @@ test('a draft that had no fix does not take the truck’s position', async ({
   await expect(page.getByRole('alert')).toContainText('drop a pin where you took the bird');
 });
 
-test('a glance at the form leaves no draft', async ({ app, backend, page }) => {
+test('closing an unedited form leaves no draft', async ({ app, backend, page }) => {
   await openAsHunter(app, backend);
   await app.pressButton(/^Tag a turkey/);
   await expect(app.getText('GPS, accurate to 8 m')).toBeVisible();
@@ -65,6 +65,17 @@ for (const [quality, device, message] of [
     await expect(app.getText('No place yet')).toBeVisible();
   });
 }
+
+test('the pin map opens around an approximate fix', async ({ app, backend, page }) => {
+  await openAsHunter(app, backend, { accuracyMeters: 2000 });
+  await app.pressButton(/^Tag a turkey/);
+  await app.pressButton('Drop a pin');
+  const map = page.getByRole('dialog').frameLocator('iframe').locator('#map');
+  await expect(map).toHaveAttribute('aria-busy', 'false');
+  await map.click();
+  await app.pressButton('Use this spot');
+  await expect(app.getText('Near Augusta')).toBeVisible();
+});
 
 test('a place outside the state is refused offline until a pin replaces it', async ({
   app,

@@ -29,6 +29,7 @@ export function DraftNotice<T extends Draft>({ editor }: { editor: DraftEditor<T
     formatDateTime(occurredAt, region.timeZone),
     position && describePosition(position),
   ]);
+
   return (
     <>
       <Notice

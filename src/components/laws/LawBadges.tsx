@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getYear } from '../../../domain/dates/calendarDate';
 import { isSpecialLaw, type LawActivity, type LawSection } from '../../../domain/laws/lawSection';
 import { useToday } from '../../hooks/useToday';
+import { joinFacts } from '../../i18n/describePlace';
 import { AttributeTag } from '../common/AttributeTag';
 import { Badge } from '../common/Badge';
 import type { IconName } from '../common/Icon';
@@ -21,7 +22,10 @@ export function LawBadges({ section }: { section: LawSection }) {
   const { t } = useTranslation();
   const { activity, seasonYear } = section;
   const isCurrentSeason = seasonYear === getYear(useToday());
-  const seasonLabel = t('laws.season', { year: seasonYear });
+  const activityLabel = joinFacts([
+    t(`laws.activities.${activity}`),
+    isCurrentSeason && String(seasonYear),
+  ]);
   return (
     <Row gap={6} wraps>
       {isSpecialLaw(section) ? (
@@ -33,11 +37,13 @@ export function LawBadges({ section }: { section: LawSection }) {
       ) : (
         <AttributeTag label={t('laws.statewide')} />
       )}
-      <Badge icon={lawActivityIcons[activity]} label={t(`laws.activities.${activity}`)} />
-      {isCurrentSeason ? (
-        <Badge label={seasonLabel} />
-      ) : (
-        <Badge tone="caution" icon="calendar-alert" label={seasonLabel} />
+      <Badge icon={lawActivityIcons[activity]} label={activityLabel} />
+      {!isCurrentSeason && (
+        <Badge
+          tone="caution"
+          icon="calendar-alert"
+          label={t('laws.season', { year: seasonYear })}
+        />
       )}
     </Row>
   );

@@ -6,6 +6,7 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { ZoomButtons } from '../mapCanvas/ZoomButtons';
 import type { MapResults } from './useMapResults';
 
 const BUTTON_GAP = 6;
@@ -33,18 +34,7 @@ export function MapButtons({ results: { area, origin } }: { results: MapResults 
         )}
       </View>
       <Column gap={BUTTON_GAP}>
-        <IconButton
-          icon="plus"
-          label={t('mapCanvas.zoomIn')}
-          isFloating
-          onPress={() => area.changeZoom('zoomIn')}
-        />
-        <IconButton
-          icon="minus"
-          label={t('mapCanvas.zoomOut')}
-          isFloating
-          onPress={() => area.changeZoom('zoomOut')}
-        />
+        <ZoomButtons onZoom={area.changeZoom} />
         <IconButton
           icon={origin ? 'crosshairs-gps' : 'fit-to-screen-outline'}
           color="water"

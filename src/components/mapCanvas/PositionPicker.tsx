@@ -5,19 +5,20 @@ import { isInsideBoundary } from '../../../domain/geo/boundary';
 import { getCircleBox } from '../../../domain/geo/boundingBox';
 import type { Position } from '../../../domain/geo/position';
 import { stateBoundary } from '../../../region/boundary';
+import { useOrigin } from '../../hooks/useOrigin';
 import { sizes, spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { FullScreenModal } from '../common/FullScreenModal';
-import { IconButton } from '../common/IconButton';
 import { CenterPin } from './CenterPin';
 import { MapCanvas, type MapCanvasHandle } from './MapCanvas';
 import { PositionSummary } from './PositionSummary';
 import { TownSearch } from './TownSearch';
+import { ZoomButtons } from './ZoomButtons';
 
 interface PositionPickerProps {
   title: string;
-  /** Null, or a position outside the state, opens on the whole state with nothing chosen. */
+  /** Null, or a position outside the state, opens around the origin with nothing chosen. */
   initialPosition: Position | null;
   onConfirm(position: Position): void;
   onClose(): void;
@@ -38,11 +39,15 @@ export function PositionPicker({
   onClose,
 }: PositionPickerProps) {
   const { t } = useTranslation();
+  const { origin } = useOrigin();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [position, setPosition] = useState(() =>
     initialPosition && isInsideBoundary(initialPosition, stateBoundary) ? initialPosition : null,
   );
-  const [frame] = useState(() => position && getCircleBox(position, INITIAL_RADIUS_KM));
+  const [frame] = useState(() => {
+    const center = position ?? origin;
+    return center && getCircleBox(center, INITIAL_RADIUS_KM);
+  });
 
   function movePin(center: Position, zoom?: number): void {
     setPosition(center);
@@ -63,20 +68,7 @@ export function PositionPicker({
           />
           <CenterPin />
           <Column gap={8} style={styles.zoomButtons}>
-            <IconButton
-              icon="plus"
-              label={t('mapCanvas.zoomIn')}
-              isFloating
-              onPress={() => mapRef.current?.zoomIn()}
-              style={styles.large}
-            />
-            <IconButton
-              icon="minus"
-              label={t('mapCanvas.zoomOut')}
-              isFloating
-              onPress={() => mapRef.current?.zoomOut()}
-              style={styles.large}
-            />
+            <ZoomButtons onZoom={method => mapRef.current?.[method]()} buttonStyle={styles.large} />
           </Column>
         </Column>
         <Column gap={12} style={styles.footer}>

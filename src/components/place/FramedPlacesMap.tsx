@@ -9,6 +9,7 @@ import { IconButton } from '../common/IconButton';
 import { convertToPin } from '../map/convertToPin';
 import { useOpenPlace } from '../map/useOpenPlace';
 import { getPlacesBounds } from '../mapCanvas/mapBounds';
+import { ZoomButtons } from '../mapCanvas/ZoomButtons';
 import { MapCanvas, type MapCanvasHandle } from '../mapCanvas/MapCanvas';
 
 const BUTTON_GAP = 6;
@@ -16,9 +17,6 @@ const buttonsSize = {
   width: spacing.mapInset + sizes.touchTarget,
   height: spacing.mapInset + 3 * sizes.touchTarget + 2 * BUTTON_GAP,
 };
-
-/** Keeps the outermost pins whole, and clear of the buttons and the map's credit line. */
-const frameInsets = { top: 16, right: buttonsSize.width, bottom: 40, left: 16 };
 
 interface FramedPlacesMapProps {
   /** What the map shows, for screen readers. */
@@ -46,24 +44,13 @@ export function FramedPlacesMap(props: FramedPlacesMapProps) {
         selectedPinId={selectedPlaceId}
         userFix={origin?.source === 'device' ? origin : null}
         frame={getPlacesBounds(framedPins)}
-        insets={frameInsets}
+        insets={{ right: sizes.touchTarget }}
         controlSize={buttonsSize}
         accessibilityLabel={t('placeDetail.map.label', { name })}
         onPinPress={id => (id === selectedPlaceId ? onSelectedPress?.() : openPlace(id))}
       />
       <Column gap={BUTTON_GAP} style={styles.buttons}>
-        <IconButton
-          icon="plus"
-          label={t('mapCanvas.zoomIn')}
-          isFloating
-          onPress={() => mapRef.current?.zoomIn()}
-        />
-        <IconButton
-          icon="minus"
-          label={t('mapCanvas.zoomOut')}
-          isFloating
-          onPress={() => mapRef.current?.zoomOut()}
-        />
+        <ZoomButtons onZoom={method => mapRef.current?.[method]()} />
         <IconButton
           icon="image-filter-center-focus"
           color="water"

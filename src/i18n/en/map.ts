@@ -106,7 +106,7 @@ export const map = {
   },
   search: {
     label: 'Search towns and places',
-    placeholder: 'Town, water or fish',
+    placeholder: 'Town, place or fish',
     results: 'Search results',
     speciesDescription: 'Waters stocked with this species',
     noMatchTitle: 'Nothing by that name',

@@ -64,7 +64,7 @@ export function createPlaceCache(core: CoreServices, { sections }: LawServices) 
     await queryClient.fetchQuery({ ...lawQuery, staleTime: 0 });
   }
 
-  async function synchronize(): Promise<Timestamp> {
+  async function synchronizePlaces(): Promise<Timestamp> {
     await Promise.all([snapshotStore.waitUntilLoaded(), sections.cache.waitUntilLoaded()]);
     const knownEtag = (sections.getData() && snapshotStore.getValue()?.etag) ?? null;
     const download = await downloadPlaces(api, knownEtag);
@@ -78,7 +78,7 @@ export function createPlaceCache(core: CoreServices, { sections }: LawServices) 
     return savedAt;
   }
 
-  const syncQuery = queryOptions({ queryKey: ['places'], queryFn: synchronize });
+  const syncQuery = queryOptions({ queryKey: ['places'], queryFn: synchronizePlaces });
 
   /** Synchronizes, or joins the running synchronization. Never rejects. */
   const refresh = (): Promise<void> => queryClient.prefetchQuery(syncQuery);

@@ -5,10 +5,10 @@ import type { Place, Stocking } from '../../../../domain/places/place';
 import { useToday } from '../../../hooks/useToday';
 import { describeStockingDay, describeTimeSince } from '../../../i18n/describePlace';
 import { colors, radii, spacing } from '../../../theme';
+import { HubDrawing } from '../../artwork/HubDrawing';
 import { Column } from '../../common/Column';
 import { Row } from '../../common/Row';
 import { Text } from '../../common/Text';
-import { TroutDrawing } from './TroutDrawing';
 
 export function LatestStocking({ place, stocking }: { place: Place; stocking: Stocking }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function LatestStocking({ place, stocking }: { place: Place; stocking: St
           </Text>
           <Text variant="title">{describeTimeSince(stocking.date, today)}</Text>
         </Column>
-        <TroutDrawing />
+        <HubDrawing hub="fish" width={76} />
       </Row>
       <Text>{describeStockingDay(place, stocking)}</Text>
     </Column>

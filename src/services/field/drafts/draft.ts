@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Timestamp } from '../../../../domain/dates/timestamp';
 import { positionSchema, type Position } from '../../../../domain/geo/position';
 
-/** Longer than the way back from the field, and shorter than a night. */
+/** Long enough to survive a restart during one outing, but not until the next day's. */
 const UNEDITED_DRAFT_LIFETIME_MS = 4 * 3_600_000;
 
 const draftPositionSchema = positionSchema.extend({

@@ -9,7 +9,7 @@ export interface Harvest extends TagSubmission {
   reason?: string | null;
 }
 
-function toHarvest({ body, status, reason }: TagItem, sendingId: string | null): Harvest {
+function convertToHarvest({ body, status, reason }: TagItem, sendingId: string | null): Harvest {
   const waitingStatus = body.id === sendingId ? 'submitted' : 'queued';
   return {
     ...body,
@@ -29,7 +29,7 @@ export function listHarvests(
   const unsentIds = new Set(items.map(item => item.body.id));
   const unsentTags = items.filter(item => item.kind === 'tag');
   return [
-    ...unsentTags.map(item => toHarvest(item, sendingId)).sort(compareByTime),
+    ...unsentTags.map(item => convertToHarvest(item, sendingId)).sort(compareByTime),
     ...confirmedTags.filter(({ id }) => !unsentIds.has(id)).sort(compareByTime),
   ];
 }
