@@ -30,6 +30,16 @@ export async function ensureDatabase(databaseName: string): Promise<void> {
   }
 }
 
+/** Not `with (force)`, which fails for an ordinary role while autovacuum is connected. */
+async function dropDatabase(name: string): Promise<void> {
+  await executeStatement(
+    'postgres',
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = '${name}' and usename = current_user`,
+  );
+  await executeStatement('postgres', `drop database ${name}`);
+}
+
 export interface TemporaryDatabase {
   name: string;
   url: string;
@@ -49,6 +59,6 @@ export async function createTemporaryDatabase(
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: () => executeStatement('postgres', `drop database ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }
