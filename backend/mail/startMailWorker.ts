@@ -8,6 +8,7 @@ import type { Settings } from '../settings';
 import { mailSchema, SEND_MAIL_TASK } from './enqueueMail';
 
 const RECOVERY_INTERVAL_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 /** graphile-worker itself leaves the jobs of a killed process locked for four hours. */
 async function unlockAbandonedJobs(pool: Pool): Promise<void> {
@@ -24,7 +25,13 @@ export async function startMailWorker(
   log: FastifyBaseLogger,
 ) {
   const from = { name: settings.AGENCY_NAME, address: settings.AGENCY_EMAIL };
-  const pool = createPool({ connectionString: settings.DATABASE_URL, max: 3 });
+  const pool = createPool({
+    connectionString: settings.DATABASE_URL,
+    max: 3,
+    // Detects a vanished host. A socket timeout would also close the idle `LISTEN` connection.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  });
   const runExclusively = pLimit(1);
   let needsRestart = false;
 
