@@ -144,6 +144,32 @@ test('a payment interrupted by a kill resumes from Home', async ({ app, buyer, o
   expect(await buyer.listOrders()).toHaveLength(1);
 });
 
+test('the cart warns of two licenses that overlap', async ({ app, backend, session }) => {
+  await insertProduct(backend.context);
+  await insertProduct(backend.context, { name: 'Combination License', activity: 'combination' });
+  await app.open({ session });
+  await app.pressButton('Buy a license');
+  await addToCart(app, 'Resident Fishing License');
+  await app.pressButton('Add another');
+  await addToCart(app, 'Combination License');
+  await expect(app.getText('and the Combination License overlap')).toBeVisible();
+});
+
+test('with large text on a small phone, a payment failure leaves the order in view', async ({
+  app,
+  page,
+  openCheckout,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCheckout();
+  await app.pressButton('Pay $26.00');
+  await app.pressButton('Close');
+  await expect(app.getText('Payment not finished')).toBeVisible();
+  await app.setDevice({ textScale: 2, isOffline: true });
+  await expect(app.getText('Checkout needs a connection.')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your order' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a held license is shown instead of sold', async ({ app, page, backend, session }) => {
   const product = await insertProduct(backend.context);
   await insertLicense(backend.context, session, { productId: product.id });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { colors } from '../../theme';
 import type { Action } from '../common/Action';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';
@@ -17,5 +18,11 @@ export function AlternativeAction({ question, ...action }: Action & { question: 
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', rowGap: 0, marginTop: 'auto' },
+  row: {
+    justifyContent: 'center',
+    rowGap: 0,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 });

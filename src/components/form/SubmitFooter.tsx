@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n/describeError';
 import { OnlineButton } from '../common/OnlineButton';
-import { Text } from '../common/Text';
+import { FooterAlert } from './FooterAlert';
 import type { useFormSubmission } from './useFormSubmission';
 
 interface SubmitFooterProps {
@@ -15,18 +15,7 @@ export function SubmitFooter({ label, submission, offlineMessage }: SubmitFooter
   const { t } = useTranslation();
   return (
     <>
-      {submission.error && (
-        <Text
-          variant="supporting"
-          color="negative"
-          role="alert"
-          aria-live="polite"
-          isCentered
-          maxFontSizeMultiplier={1.5}
-        >
-          {describeError(submission.error)}
-        </Text>
-      )}
+      {submission.error && <FooterAlert message={describeError(submission.error)} />}
       <OnlineButton
         label={label}
         offlineMessage={offlineMessage ?? t('account.needsConnection')}

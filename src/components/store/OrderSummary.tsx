@@ -14,6 +14,7 @@ interface SummaryLine {
   description?: string;
   /** Cents. */
   price: number;
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -21,8 +22,9 @@ export function OrderSummary({ lines }: { lines: SummaryLine[] }) {
   const { t } = useTranslation();
   return (
     <RowGroup>
-      {lines.map(({ name, description, price, trailing }, index) => (
-        <Row key={index} gap={0} style={styles.row}>
+      {lines.map(({ name, description, price, leading, trailing }, index) => (
+        <Row key={index} gap={10} style={styles.row}>
+          {leading}
           <Column fills>
             <Row isSpread wraps align="flex-start" style={styles.heading}>
               <Text variant="cardTitle" style={styles.name}>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { describeViolation } from '../../../domain/rules/describeViolation';
 import type { Violation } from '../../../domain/rules/violation';
-import { ErrorNotice } from '../common/ErrorNotice';
-import { Notice } from '../common/Notice';
+import { describeError } from '../../i18n/describeError';
+import { FooterAlert } from '../form/FooterAlert';
 import type { Purchase } from './usePurchase';
 
 interface PurchaseNoticeProps {
@@ -14,13 +14,12 @@ interface PurchaseNoticeProps {
 export function PurchaseNotice({ purchase, violation }: PurchaseNoticeProps) {
   const { t } = useTranslation();
   if (purchase.isBusy) return null;
-  if (violation) return <Notice tone="caution" message={describeViolation(violation)} />;
-  if (!purchase.hasFailed) return <ErrorNotice error={purchase.error} />;
+  if (violation) return <FooterAlert tone="caution" message={describeViolation(violation)} />;
+  if (purchase.error) return <FooterAlert message={describeError(purchase.error)} />;
+  if (!purchase.hasFailed) return null;
   const outcome = purchase.wasCancelled ? 'cancelled' : 'failed';
   return (
-    <Notice
-      tone="negative"
-      icon="credit-card-off-outline"
+    <FooterAlert
       title={t(`store.checkout.${outcome}Title`)}
       message={t(`store.checkout.${outcome}Message`)}
     />

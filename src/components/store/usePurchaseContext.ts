@@ -16,12 +16,16 @@ export function usePurchaseContext() {
   const cartProductIds = usePersistedValue(store.cart.getActiveStore());
   const catalog = (productsState.data ?? []).filter(product => isInSalePeriod(product, today));
 
+  const findProducts = (ids: string[]) =>
+    ids.flatMap(id => catalog.find(product => product.id === id) ?? []);
+
   return {
     today,
     catalog,
     productsState,
     buyer: user && hasProfile(user) ? user : null,
     heldLicenses: licenses.filter(license => license.status !== 'revoked'),
-    cartProducts: cartProductIds.flatMap(id => catalog.find(product => product.id === id) ?? []),
+    cartProducts: findProducts(cartProductIds),
+    findProducts,
   };
 }

@@ -2,25 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getYear } from '../../../domain/dates/calendarDate';
 import { formatDate } from '../../../domain/format/formatDate';
-import { getVehicleStatus, type Vehicle, type VehicleType } from '../../../domain/vehicles/vehicle';
+import { getVehicleStatus, type Vehicle } from '../../../domain/vehicles/vehicle';
 import { region } from '../../../region/region';
 import { useToday } from '../../hooks/useToday';
-import { colors, hubColors, radii, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { Column } from '../common/Column';
 import { Icon } from '../common/Icon';
 import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { GuillochePattern } from '../wallet/GuillochePattern';
-import { vehicleIcons } from './describeVehicle';
+import { vehicleColors, vehicleIcons } from './describeVehicle';
 
 const MAX_FONT_SCALE = 1.3;
 
-const decalColors: Record<VehicleType, { ground: string; accent: string }> = {
-  boat: hubColors.rideAndBoat,
-  snowmobile: hubColors.fish,
-  atv: hubColors.hunt,
-};
 const expiredColors = { ground: colors.raised, accent: colors.hint };
 
 /** The registration sticker, or its outline until one has been issued. */
@@ -39,7 +34,7 @@ export function DecalCard({ vehicle }: { vehicle: Vehicle }) {
     );
   }
 
-  const { ground, accent } = isExpired ? expiredColors : decalColors[type];
+  const { ground, accent } = isExpired ? expiredColors : vehicleColors[type];
   return (
     <View style={[styles.decal, styles.backing]}>
       <View style={[styles.face, { backgroundColor: accent }]}>

@@ -3,13 +3,19 @@ import { formatDate } from '../../../domain/format/formatDate';
 import { isRenewalDue } from '../../../domain/vehicles/renewal';
 import { getVehicleStatus, type Vehicle, type VehicleType } from '../../../domain/vehicles/vehicle';
 import { i18n } from '../../i18n';
-import type { Tone } from '../../theme';
+import { hubColors, type Tone } from '../../theme';
 import type { IconName } from '../common/Icon';
 
 export const vehicleIcons: Record<VehicleType, IconName> = {
   snowmobile: 'snowmobile',
   atv: 'atv',
   boat: 'sail-boat',
+};
+
+export const vehicleColors: Record<VehicleType, { ground: string; accent: string }> = {
+  snowmobile: hubColors.fish,
+  atv: hubColors.hunt,
+  boat: hubColors.rideAndBoat,
 };
 
 const statusAppearances: Record<Vehicle['status'], { tone: Tone; icon: IconName }> = {

@@ -51,6 +51,9 @@ export const store = {
     replace: 'Switch to {{name}} · {{price}}',
     licenseNeeded: 'A license comes first',
     cannotBuy: 'This cannot be bought',
+    overlap: 'The {{name}} and the {{otherName}} overlap. Check that you need both.',
+    holderNote:
+      'Licenses are issued to the account holder. Anyone else, a child too, needs their own account.',
     addMore: 'Add another',
     checkOut: 'Check out',
     signIn: 'Sign in to check out',
@@ -68,7 +71,7 @@ export const store = {
     offline: 'Checkout needs a connection.',
     privacy: 'You pay on the agency’s payment page. Pinewater never sees your card.',
     failedTitle: 'Payment failed',
-    failedMessage: 'The payment did not go through, and nothing was issued. Try another card.',
+    failedMessage: 'Nothing was issued. Try another card.',
     cancelledTitle: 'Payment not finished',
     cancelledMessage: 'Nothing was issued. If you did pay, your order completes by itself shortly.',
   },

@@ -5,12 +5,16 @@ import { findCartViolations } from '../../../domain/store/purchaseRules';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
+import { IconDisc } from '../../components/common/IconDisc';
 import { OnlineButton } from '../../components/common/OnlineButton';
 import { Screen } from '../../components/common/Screen';
+import { CartOverlapNotice } from '../../components/store/CartOverlapNotice';
 import { CartViolationNotice } from '../../components/store/CartViolationNotice';
 import { describeValidity } from '../../components/store/describeProduct';
+import { Footnote } from '../../components/store/Footnote';
 import { OrderSummary } from '../../components/store/OrderSummary';
 import { PendingOrderNotice } from '../../components/store/PendingOrderNotice';
+import { getProductColor, getProductIcon } from '../../components/store/productAppearance';
 import { usePurchaseContext } from '../../components/store/usePurchaseContext';
 import { useAccountGate } from '../../hooks/useAccountGate';
 import { useServices } from '../../hooks/useServices';
@@ -53,7 +57,14 @@ export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
         style={styles.removeButton}
       />
     );
-    return { ...product, description: describeValidity(product), trailing: removeButton };
+    return {
+      ...product,
+      description: describeValidity(product),
+      leading: (
+        <IconDisc icon={getProductIcon(product)} size={36} fill={getProductColor(product)} />
+      ),
+      trailing: removeButton,
+    };
   }
 
   return (
@@ -72,12 +83,14 @@ export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
       {violations.map(cartViolation => (
         <CartViolationNotice key={cartViolation.product.id} {...cartViolation} context={context} />
       ))}
+      <CartOverlapNotice products={cartProducts} />
       <OrderSummary lines={cartProducts.map(toSummaryLine)} />
       <Button label={t('store.cart.addMore')} icon="plus" variant="secondary" onPress={openStore} />
+      <Footnote icon="account-outline" message={t('store.cart.holderNote')} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  removeButton: { marginLeft: 4, marginRight: -10 },
+  removeButton: { marginLeft: -6, marginRight: -10 },
 });

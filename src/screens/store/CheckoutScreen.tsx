@@ -16,7 +16,7 @@ export function CheckoutScreen({ route }: RootScreenProps<'Checkout'>) {
   const { t } = useTranslation();
   const purchase = usePurchase();
   const context = usePurchaseContext();
-  const products = context.catalog.filter(({ id }) => route.params.productIds.includes(id));
+  const products = context.findProducts(route.params.productIds);
   const title = t('store.checkout.title');
   if (products.length === 0) {
     const message = t('store.product.unavailable');
