@@ -92,6 +92,19 @@ test.describe('a draft', () => {
     await expect(page.getByRole('heading', { name: '2019 Lund Rebel' })).toBeVisible();
   });
 
+  test('stays open when its form is closed during a slow save', async ({ app, page }) => {
+    await page.route('**/vehicles/*', async route => {
+      await app.pressButton('Back');
+      await route.continue();
+    });
+    await app.pressButton('Edit draft');
+    await page.getByRole('textbox', { name: 'Model' }).fill('Rebel');
+    await app.pressButton('Save');
+    await expect(app.getText('2019 Lund Rebel')).toBeVisible();
+    await app.pressButton('Edit draft');
+    await expect(page.getByRole('textbox', { name: 'Model' })).toHaveValue('Rebel');
+  });
+
   test('can be deleted', async ({ app }) => {
     await app.pressButton('Delete draft');
     await app.pressButton('Delete');

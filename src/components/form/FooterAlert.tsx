@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { Tone } from '../../theme';
 import { Column } from '../common/Column';
 import { Text } from '../common/Text';
@@ -10,9 +12,14 @@ interface FooterAlertProps {
 
 /** A footer does not scroll, so this stays compact enough to leave its button on a small screen. */
 export function FooterAlert({ title, message, tone = 'negative' }: FooterAlertProps) {
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title ?? message);
+  }, [title, message]);
+
   const textProps = { color: tone, isCentered: true, maxFontSizeMultiplier: 1.5 };
   return (
-    <Column gap={0} role="alert" aria-live="polite">
+    <Column gap={0} role="alert">
       {title ? (
         <Text variant="cardTitle" {...textProps}>
           {title}
