@@ -33,7 +33,7 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
     map.setView(getContainerCenter(map, view, insets), view.zoom, { animate });
   }
 
-  function move(nextTarget: CameraMessage): void {
+  function moveToTarget(nextTarget: CameraMessage): void {
     target = nextTarget;
     applyTarget(isAnimated && !isTargetPending);
   }
@@ -81,32 +81,32 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
   }).observe(container);
 
   return {
-    move,
+    moveToTarget,
 
     /** False while pixel positions are undefined or about to change scale. */
     isSteady: () => !isTargetPending && !isZooming,
 
     changeZoom(delta: number): void {
       const { center, zoom } = resolveView(map, target, insets);
-      move({ type: 'center', center, zoom: zoom + delta });
+      moveToTarget({ type: 'center', center, zoom: zoom + delta });
     },
 
     /** Moves on the user's behalf. */
     zoomTo(view: MapView): void {
       isUserMove = true;
-      move({ type: 'center', ...view });
+      moveToTarget({ type: 'center', ...view });
     },
 
     setInsets(nextInsets: MapInsets): void {
       insets = nextInsets;
       const isAppMoving = !isUserInControl && isMoving;
-      if (target.type === 'fit' || isTargetPending || isAppMoving) return move(target);
+      if (target.type === 'fit' || isTargetPending || isAppMoving) return moveToTarget(target);
       holdCurrentView();
       reportView();
     },
 
     /** Centers on `position` if it is off screen or under an overlay. */
-    reveal(position: Position): void {
+    revealPosition(position: Position): void {
       if (!isVisible()) return;
       const { center, zoom } = resolveView(map, target, insets);
       const offset = map.project(position, zoom).subtract(map.project(center, zoom));
@@ -115,7 +115,7 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
         Math.abs(offset.x) < (width - insets.left - insets.right) / 2 &&
         Math.abs(offset.y - REVEAL_MARGIN_PIXELS / 2) <
           (height - insets.top - insets.bottom - REVEAL_MARGIN_PIXELS) / 2;
-      if (!isInView) move({ type: 'center', center: position, zoom });
+      if (!isInView) moveToTarget({ type: 'center', center: position, zoom });
     },
   };
 }

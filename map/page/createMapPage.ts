@@ -99,7 +99,7 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
     if (changes.insets) camera.setInsets(changes.insets);
     if (changes.selectedPinId) {
       const selectedPin = state.pins.find(pin => pin.id === state.selectedPinId);
-      if (selectedPin) camera.reveal(selectedPin);
+      if (selectedPin) camera.revealPosition(selectedPin);
     }
     requestDraw();
   }

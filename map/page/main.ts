@@ -7,7 +7,7 @@ subscribeToMessages(message => {
   switch (message.type) {
     case 'initialize':
       page ??= createMapPage(message.settings, message.state);
-      page.camera.move(message.camera);
+      page.camera.moveToTarget(message.camera);
       break;
     case 'update':
       page?.updateState(message.state);
@@ -16,7 +16,7 @@ subscribeToMessages(message => {
       page?.camera.changeZoom(message.delta);
       break;
     default:
-      page?.camera.move(message);
+      page?.camera.moveToTarget(message);
   }
 });
 

@@ -141,3 +141,27 @@ test.describe('a form opened the evening before', () => {
     await expect(app.getText(/^May 3, 2027, 9:0\d PM · Near Augusta/)).toBeVisible();
   });
 });
+
+test.describe('on a small screen', () => {
+  const viewport = { width: 320, height: 568 };
+  const keyboardHeight = 216;
+  test.use({ viewport });
+
+  test.beforeEach(async ({ app, backend }) => {
+    await openAsHunter(app, backend, { location: 'denied' });
+    await app.pressButton(/^Tag a turkey/);
+  });
+
+  test('Review scrolls to the field at fault', async ({ app, page }) => {
+    await chooseBird(page, 'Tom');
+    await app.pressButton('Review tag');
+    await expect(page.getByRole('button', { name: 'Drop a pin' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the weight stays in view when the keyboard opens', async ({ page }) => {
+    const weightInput = page.getByRole('textbox', { name: 'Weight in pounds' });
+    await weightInput.click();
+    await page.setViewportSize({ ...viewport, height: viewport.height - keyboardHeight });
+    await expect(weightInput).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -56,12 +56,12 @@ export function placeLabels(
     const previousOffset = previousOffsets.get(id);
     if (!previousOffset && !hasCenterInside(anchor, view)) continue;
 
-    const conflicts = (label: PlacedLabel) =>
+    const hasConflict = (label: PlacedLabel) =>
       isRepeat(candidate, label) ||
       isOverlapping(anchor, label.box) ||
       isOverlapping(anchor, label.anchor, margin);
     // Pins may share a name or stand close together.
-    if (styleName !== 'pin' && labels.some(conflicts)) continue;
+    if (styleName !== 'pin' && labels.some(hasConflict)) continue;
 
     if (!canNameCoveredAnchor && obstacles.some(obstacle => hasCenterInside(anchor, obstacle)))
       continue;

@@ -37,6 +37,8 @@ export function useActiveFieldScroll() {
   const scrollHandlers: ScrollViewProps = {
     scrollEventThrottle: 16,
     onContentSizeChange: scrollToActiveField,
+    // Otherwise a later change in another field would scroll back to this one.
+    onScrollBeginDrag: () => activateField(null),
     onScroll({ nativeEvent: { contentOffset } }) {
       viewportRef.current.top = contentOffset.y;
     },

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { License } from '../../../domain/licenses/license';
@@ -10,11 +9,9 @@ import { ErrorNotice } from '../common/ErrorNotice';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
+import { DoubleTapGuard } from '../form/DoubleTapGuard';
 import { TagFacts } from './TagFacts';
 import { TurkeyDrawing } from './TurkeyDrawing';
-
-/** Submit appears where Review was, so a double tap on Review would otherwise file the tag. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface TagReviewSheetProps {
   tag: TagSubmission;
@@ -27,14 +24,9 @@ export function TagReviewSheet({ tag, license, onSubmit, onClose }: TagReviewShe
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const submission = useMutation({ mutationFn: () => onSubmit(tag) });
-  const [canSubmit, setCanSubmit] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setCanSubmit(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const footer = (
-    <>
+    <DoubleTapGuard>
       <ErrorNotice error={submission.error} />
       <Row gap={10} align="stretch">
         <Button
@@ -47,13 +39,12 @@ export function TagReviewSheet({ tag, license, onSubmit, onClose }: TagReviewShe
           label={t('tagging.review.submit')}
           icon="tag-check-outline"
           size="large"
-          disabled={!canSubmit}
           isBusy={submission.isPending}
           onPress={() => submission.mutate()}
           style={styles.filling}
         />
       </Row>
-    </>
+    </DoubleTapGuard>
   );
   return (
     <Sheet isVisible title={t('tagging.review.title')} onClose={onClose} footer={footer}>
