@@ -6,16 +6,15 @@ import { RefusalError } from '../../http/RefusalError';
 import type { LockedOrder } from './lockOrder';
 import { mailRefund } from './paymentMail';
 
-/** Inserts the duplicate payment if its own notice has not arrived yet. */
-async function refundDuplicatePayment(context: ServerContext, orderId: string, paymentRef: string) {
-  const receivedAt = context.getCurrentTime().toISOString();
-  await context.db
-    .insertInto('duplicatePayments')
-    .values({ orderId, paymentRef, refundStatus: 'refunded', receivedAt })
-    .onConflict(conflict =>
-      conflict.columns(['orderId', 'paymentRef']).doUpdateSet({ refundStatus: 'refunded' }),
-    )
-    .execute();
+/** Returns whether `paymentRef` names a duplicate payment of the order. */
+async function refundDuplicatePayment(db: Database, orderId: string, paymentRef: string) {
+  const { numUpdatedRows } = await db
+    .updateTable('duplicatePayments')
+    .set({ refundStatus: 'refunded' })
+    .where('orderId', '=', orderId)
+    .where('paymentRef', '=', paymentRef)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 function refundUnissuedLines(db: Database, orderId: string) {
@@ -32,7 +31,7 @@ async function refundOrder(context: ServerContext, order: LockedOrder, paymentRe
   const { db } = context;
   await db
     .updateTable('orders')
-    .set({ status: 'refunded', paymentRef })
+    .set({ status: 'refunded', paymentRef: order.paymentRef ?? paymentRef })
     .where('id', '=', order.id)
     .execute();
   await refundUnissuedLines(db, order.id);
@@ -57,9 +56,8 @@ export async function applyRefund(
   { amount, paymentRef }: PaymentNotice,
 ): Promise<void> {
   if (amount === order.total) {
-    const isDuplicate = order.paymentRef !== null && paymentRef !== order.paymentRef;
-    if (isDuplicate) await refundDuplicatePayment(context, order.id, paymentRef);
-    else if (order.status !== 'refunded') await refundOrder(context, order, paymentRef);
+    const isDuplicate = await refundDuplicatePayment(context.db, order.id, paymentRef);
+    if (!isDuplicate && order.status !== 'refunded') await refundOrder(context, order, paymentRef);
     return;
   }
   const unissuedLines = await refundUnissuedLines(context.db, order.id);
