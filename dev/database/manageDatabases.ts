@@ -32,6 +32,7 @@ export async function ensureDatabase(databaseName: string): Promise<void> {
 
 /** Not `with (force)`, which fails for an ordinary role while autovacuum is connected. */
 async function dropDatabase(name: string): Promise<void> {
+  await executeStatement('postgres', `alter database ${name} allow_connections false`);
   await executeStatement(
     'postgres',
     `select pg_terminate_backend(pid) from pg_stat_activity

@@ -10,6 +10,9 @@ import { LOOPBACK } from './listenOnLoopback';
 import { startFaultProxy } from './startFaultProxy';
 import { startMailCatcher } from './startMailCatcher';
 
+/** How long running requests may take to finish before the database closes. */
+const STOP_GRACE_MS = 2000;
+
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /**
@@ -48,8 +51,9 @@ export async function startBackend(
 
   async function stop(): Promise<void> {
     faultProxy.stop();
-    server.server.closeAllConnections();
+    const graceTimer = setTimeout(() => server.server.closeAllConnections(), STOP_GRACE_MS);
     await Promise.all([server.close(), mailWorker.stop(), cashier.stop()]);
+    clearTimeout(graceTimer);
     await Promise.all([db.destroy(), mailCatcher.stop()]);
   }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD } from '../../../dev/sample/testLogins';
 import { towns } from '../../../region/towns';
 import { createServices } from '../../../src/services/createServices';
