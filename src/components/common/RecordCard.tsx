@@ -43,14 +43,18 @@ export function RecordCard({
         </Column>
         {onPress && <Icon name="chevron-right" color="hint" />}
       </Row>
-      <Row isSpread wraps>
+      <Row wraps>
         <Row gap={6} wraps style={styles.badges}>
           <Badge {...status} />
           {facts.map(fact => (
             <Badge key={fact} label={fact} />
           ))}
         </Row>
-        {number ? <Text variant="label">{number}</Text> : null}
+        {number ? (
+          <Text variant="label" style={styles.number}>
+            {number}
+          </Text>
+        ) : null}
       </Row>
       {children}
     </Card>
@@ -59,4 +63,5 @@ export function RecordCard({
 
 const styles = StyleSheet.create({
   badges: { flexShrink: 1 },
+  number: { marginLeft: 'auto' },
 });
