@@ -16,6 +16,11 @@ export function joinFacts(facts: (string | null | undefined | false)[]): string 
   return facts.filter(Boolean).join(' · ');
 }
 
+/** Joins each number to its unit with a no-break space. */
+export function bindUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** "Stocked water" */
 export function describePlaceType(type: PlaceType): string {
   return i18n.t(`map.placeTypes.${type}`);

@@ -150,8 +150,8 @@ test('search tells waters of one name apart by town and distance, offline', asyn
   await map.searchBox.fill('LNOG pond');
 
   await expect(page.getByRole('button', { name: /^Long Pond/ })).toHaveText([
-    /Belgrade · 21 km N/,
-    /Jackman · 140 km N/,
+    /Belgrade · 21\u00a0km N/,
+    /Jackman · 140\u00a0km N/,
   ]);
 });
 

@@ -101,6 +101,18 @@ test('only a gesture is reported as a move by the user', async ({ map, page }) =
   await expect.poll(map.getView).toMatchObject({ zoom: 12, isUserMove: false });
 });
 
+test('a selected pin does not hide the count of its cluster', async ({ map }) => {
+  const neighbor = buildPin({ id: 'neighbor', name: 'Rum Pond', ...offsetNorth(AUGUSTA, 1) });
+  await map.open({ zoom: 10, pins: [buildPin({ id: 'selected', ...AUGUSTA }), neighbor] });
+  await map.sendMessage({ type: 'update', state: { selectedPinId: 'selected' } });
+  await expect(map.getPin('Mill Pond')).toBeVisible();
+  await expect(async () => {
+    const pinBox = await map.getPin('Mill Pond').boundingBox();
+    const clusterBox = await map.getPin('2 places').boundingBox();
+    expect(clusterBox.y).toBeGreaterThanOrEqual(pinBox.y + pinBox.height);
+  }).toPass({ timeout: 15_000 });
+});
+
 test('a selected pin that is off screen comes into view', async ({ map }) => {
   await map.open({ pins: [buildPin({ id: 'far', ...offsetNorth(AUGUSTA, 80) })] });
   await map.sendMessage({ type: 'update', state: { selectedPinId: 'far' } });

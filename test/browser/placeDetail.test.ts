@@ -96,6 +96,16 @@ test("choosing a year in the chart lists that year's stockings", async ({ app, p
   await expect(app.getText('May 4')).toBeVisible();
 });
 
+test('a year without a report does not show as zero fish', async ({ app, page, backend }) => {
+  await insertPlace(backend.context, { ...pond, stockings: [{ date: '2025-05-04' }] });
+  await app.open({ time: '2027-01-08T17:00:00Z' });
+  await openPlaceByName(page, app, pond.name);
+
+  await expect(page.getByRole('radio', { name: '2026: no stockings reported' })).toHaveText(
+    '–2026',
+  );
+});
+
 test('the distance shows in kilometers and miles', async ({ app, page, backend }) => {
   await insertPlace(backend.context, pond);
   await app.open();

@@ -13,7 +13,7 @@ async function openMap({ app, page }, settings = {}) {
 
 test('map, filters, list and search', async ({ app, page }) => {
   await openMap({ app, page });
-  await expect(app.getText(/places within 25 km/)).toBeVisible();
+  await expect(app.getText('places within 25 km')).toBeVisible();
   await captureScreen(page, 'map-nearby');
 
   await app.pressButton(/^Radius/);

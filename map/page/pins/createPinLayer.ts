@@ -2,7 +2,7 @@ import * as L from 'leaflet';
 import { linear } from 'protomaps-leaflet';
 import type { MapPin, MapSettings, MapState, MapView, UserFix } from '../../protocol';
 import { MAX_ZOOM } from '../../tileFormat';
-import type { Box } from '../box';
+import { isOverlapping, type Box } from '../box';
 import { createKeyedLayers } from '../createKeyedLayers';
 import { clusterPins, type PinCluster, type PinItem } from './clusterPins';
 import { getSymbolBox, PIN_TARGET_PIXELS } from './createPinButton';
@@ -91,20 +91,36 @@ export function createPinLayer(map: L.Map, settings: MapSettings, handlers: PinL
     return map.unproject(map.project(userFix).add(shift));
   }
 
+  /** Moves a cluster below the tip of the selected pin if that pin would hide its count. */
+  function avoidSelectedPin(
+    cluster: PinCluster,
+    position: L.LatLng,
+    selectedPin: MapPin,
+  ): L.LatLng {
+    const tip = map.project(selectedPin);
+    const box = getSymbolBox(cluster, false, map.project(position));
+    if (!isOverlapping(box, getSymbolBox(selectedPin, true, tip))) return position;
+    return map.unproject([box.x, tip.y + box.height / 2]);
+  }
+
   function placeItem(
     item: PinItem,
     userFix: UserFix | null,
+    selectedPin: MapPin | undefined,
   ): Pick<PinPlacement, 'item' | 'position'>[] {
     if ('id' in item) return [{ item, position: L.latLng(item) }];
     // No zoom separates pins at the same position, so the highest zoom fans clusters out.
     if (map.getZoom() >= MAX_ZOOM) return fanOutCluster(item);
-    return [{ item, position: avoidUserDot(item, userFix) }];
+    const position = avoidUserDot(item, userFix);
+    return [
+      { item, position: selectedPin ? avoidSelectedPin(item, position, selectedPin) : position },
+    ];
   }
 
   return {
     layOutSymbols({ pins, selectedPinId, userFix }: MapState): PinSymbol[] {
-      const placements = findItems(pins).flatMap(item => placeItem(item, userFix));
-      const selectedPin = selectedPinId && pins.find(pin => pin.id === selectedPinId);
+      const selectedPin = selectedPinId ? pins.find(pin => pin.id === selectedPinId) : undefined;
+      const placements = findItems(pins).flatMap(item => placeItem(item, userFix, selectedPin));
       // The selected pin shows even while it is a member of a cluster.
       if (selectedPin && !placements.some(({ item }) => item === selectedPin)) {
         placements.push({ item: selectedPin, position: L.latLng(selectedPin) });

@@ -6,7 +6,7 @@ import { listStockedSpecies } from '../../../domain/places/listStockedSpecies';
 import type { PlaceMatch } from '../../../domain/places/placeQuery';
 import { createNameSearch } from '../../../domain/text/createNameSearch';
 import { useToday } from '../../hooks/useToday';
-import { describeOffset, describePlaceType, joinFacts } from '../../i18n/describePlace';
+import { bindUnits, describeOffset, describePlaceType, joinFacts } from '../../i18n/describePlace';
 import { searchTowns } from '../../services/places/searchTowns';
 import { spacing } from '../../theme';
 import { Column } from '../common/Column';
@@ -50,7 +50,7 @@ function PlaceResultRow({ match }: { match: PlaceMatch }) {
       label={place.name}
       description={joinFacts([
         place.town,
-        describeOffset(match),
+        bindUnits(describeOffset(match) ?? ''),
         hasSpecialLaw ? t('map.specialLaw') : describePlaceType(place.type),
       ])}
       trailing={

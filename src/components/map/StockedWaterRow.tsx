@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { PlaceMatch } from '../../../domain/places/placeQuery';
 import { useToday } from '../../hooks/useToday';
-import { joinFacts } from '../../i18n/describePlace';
+import { bindUnits, joinFacts } from '../../i18n/describePlace';
 import { spacing } from '../../theme';
 import { Column } from '../common/Column';
 import { Row } from '../common/Row';
@@ -35,7 +35,7 @@ export function StockedWaterRow({ match }: { match: PlaceMatch }) {
           {match.hasSpecialLaw && <SpecialLawTag />}
         </Row>
         <Text variant="caption" color={freshnessColors[match.freshness ?? 'older']}>
-          {stocking}
+          {bindUnits(stocking)}
         </Text>
       </Column>
       <PlaceOffset match={match} />

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../../../domain/dates/calendarDate';
 import type { PlaceMatch } from '../../../domain/places/placeQuery';
 import { i18n } from '../../i18n';
 import {
+  bindUnits,
   describeDirection,
   describeOffset,
   describePlaceType,
@@ -11,11 +12,6 @@ import {
 } from '../../i18n/describePlace';
 
 const MAX_AMENITY_COUNT = 2;
-
-/** Keeps a line break from parting a number and its unit. */
-function bindUnits(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00a0');
-}
 
 function describeFacts({ place, stocking }: PlaceMatch): string {
   if (stocking) return bindUnits(describeStockingDay(place, stocking));

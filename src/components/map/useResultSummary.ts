@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { describeDistance } from '../../i18n/describePlace';
+import { bindUnits, describeDistance } from '../../i18n/describePlace';
 import { useMapChoices } from './useMapChoices';
 import type { MapResults } from './useMapResults';
 
@@ -9,6 +9,6 @@ export function useResultSummary({ matches, area }: MapResults): string {
   const { radiusKm } = useMapChoices().choices;
   const places = t('map.results.placeCount', { count: matches.length });
   return area.isAroundOrigin
-    ? t('map.results.within', { places, radius: describeDistance(radiusKm) })
+    ? t('map.results.within', { places, radius: bindUnits(describeDistance(radiusKm)) })
     : t('map.results.withinArea', { places });
 }

@@ -139,7 +139,7 @@ export const map = {
   results: {
     placeCount_one: '{{count}} place',
     placeCount_other: '{{count, number}} places',
-    within: '{{places}} within {{radius}}',
+    within: '{{places}} within\u00a0{{radius}}',
     withinArea: '{{places}} in the searched area',
     newestFirst: 'newest first',
     sortLabel: 'Sort by',

@@ -49,6 +49,8 @@ export const placeDetail = {
     chartTitle: 'Fish stocked each year',
     chartHint: 'Tap a year to see its stockings.',
     yearSummary: '{{year}}: {{fishCount}} fish',
+    unreportedCount: '–',
+    unreportedYearSummary: '{{year}}: no stockings reported',
     yearTitle_zero: 'No stockings reported in {{year}}',
     yearTitle_one: '1 stocking in {{year}}',
     yearTitle_other: '{{count}} stockings in {{year}}',

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { formatDate } from '../../../../domain/format/formatDate';
 import type { Place, Stocking } from '../../../../domain/places/place';
 import { useToday } from '../../../hooks/useToday';
-import { describeStockingDay, describeTimeSince } from '../../../i18n/describePlace';
+import { bindUnits, describeStockingDay, describeTimeSince } from '../../../i18n/describePlace';
 import { colors, radii, spacing } from '../../../theme';
 import { HubDrawing } from '../../artwork/HubDrawing';
 import { Column } from '../../common/Column';
@@ -24,7 +24,7 @@ export function LatestStocking({ place, stocking }: { place: Place; stocking: St
         </Column>
         <HubDrawing hub="fish" width={76} />
       </Row>
-      <Text>{describeStockingDay(place, stocking)}</Text>
+      <Text>{bindUnits(describeStockingDay(place, stocking))}</Text>
     </Column>
   );
 }

@@ -24,8 +24,12 @@ export function YearColumn({ history, stockingYear, isSelected, onPress }: YearC
   const { year, fishCount, speciesTotals } = stockingYear;
   const heightPerFish = MAX_BAR_HEIGHT / Math.max(...history.years.map(entry => entry.fishCount));
   const labelColor = isSelected ? 'text' : 'hint';
+  // A year without stockings may only lack its report, so it does not show as zero.
+  const isReported = stockingYear.stockings.length > 0;
   const summary = [
-    t('placeDetail.stocking.yearSummary', { year, fishCount: formatNumber(fishCount) }),
+    isReported
+      ? t('placeDetail.stocking.yearSummary', { year, fishCount: formatNumber(fishCount) })
+      : t('placeDetail.stocking.unreportedYearSummary', { year }),
     ...speciesTotals.map(total => `${total.species} ${formatNumber(total.fishCount)}`),
   ];
   return (
@@ -37,7 +41,7 @@ export function YearColumn({ history, stockingYear, isSelected, onPress }: YearC
       style={[styles.column, isSelected && styles.selected]}
     >
       <Text variant="label" color={labelColor} style={styles.label}>
-        {formatNumber(fishCount)}
+        {isReported ? formatNumber(fishCount) : t('placeDetail.stocking.unreportedCount')}
       </Text>
       <View style={styles.bar}>
         {speciesTotals.map(total => (
