@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { Product } from '../../../domain/store/product';
-import { hubColors, spacing } from '../../theme';
+import { TURKEY_SPECIES, type Product } from '../../../domain/store/product';
+import { spacing } from '../../theme';
 import { HubDrawing } from '../artwork/HubDrawing';
 import { Column } from '../common/Column';
 import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
-import { activityHubs, getProductIcon } from './productAppearance';
+import { TurkeyDrawing } from '../tagging/TurkeyDrawing';
+import { activityHubs, getProductColor, getProductIcon } from './productAppearance';
 
 const MAX_DRAWING_WIDTH = 112;
 
@@ -15,19 +16,24 @@ interface ActivityBandProps {
   children: ReactNode;
 }
 
+function ProductPicture({ product }: Pick<ActivityBandProps, 'product'>) {
+  const width = Math.min(MAX_DRAWING_WIDTH, useWindowDimensions().width / 4.5);
+  if (product.species === TURKEY_SPECIES) {
+    return <TurkeyDrawing sexAge="adult_male" width={width} />;
+  }
+  // The hunting drawing is a deer, which would misname the species of a permit.
+  if (product.kind === 'permit') {
+    return <IconDisc icon={getProductIcon(product)} size={64} color="accent" />;
+  }
+  return <HubDrawing hub={activityHubs[product.activity]} width={width} />;
+}
+
 /** A title area in the color of a product's activity, with its picture. */
 export function ActivityBand({ product, children }: ActivityBandProps) {
-  const hub = activityHubs[product.activity];
-  const drawingWidth = Math.min(MAX_DRAWING_WIDTH, useWindowDimensions().width / 4.5);
   return (
-    <Row style={[styles.band, { backgroundColor: hubColors[hub].ground }]}>
+    <Row style={[styles.band, { backgroundColor: getProductColor(product) }]}>
       <Column fills>{children}</Column>
-      {/* The hunting drawing is a deer, which would misname the species of a permit. */}
-      {product.kind === 'permit' ? (
-        <IconDisc icon={getProductIcon(product)} size={64} color="accent" />
-      ) : (
-        <HubDrawing hub={hub} width={drawingWidth} />
-      )}
+      <ProductPicture product={product} />
     </Row>
   );
 }
