@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 import { COMPACT_FONT_SCALE } from './compactFontScale';
 import { describeMatch, joinAccessibleName } from './describeMatch';
 import { PlaceDisc } from './PlaceDisc';
-import { PlaceOffset } from './PlaceOffset';
+import { PlaceHeading } from './PlaceHeading';
 import { SpecialLawTag } from './SpecialLawTag';
 import { useOpenPlace } from './useOpenPlace';
 
@@ -25,13 +25,13 @@ export const PlaceRow = memo(function PlaceRow({ match }: { match: PlaceMatch })
   const openPlace = useOpenPlace();
   const { id, name, town } = match.place;
   const { offset, facts, age, specialLaw, spokenDirection } = describeMatch(match, useToday());
-  const texts = [name, town, specialLaw, offset, facts, age, spokenDirection];
+  const texts = [name, offset, town, specialLaw, facts, age, spokenDirection];
   return (
     <Card accessibilityLabel={joinAccessibleName(texts)} onPress={() => openPlace(id)}>
       <Row gap={10} align="flex-start">
         <PlaceDisc type={match.layer} />
         <Column fills>
-          <Text variant="cardTitle">{name}</Text>
+          <PlaceHeading match={match} />
           <Row gap={6} wraps>
             {town ? (
               <Text variant="caption" style={styles.town}>
@@ -41,7 +41,6 @@ export const PlaceRow = memo(function PlaceRow({ match }: { match: PlaceMatch })
             {match.hasSpecialLaw && <SpecialLawTag />}
           </Row>
         </Column>
-        <PlaceOffset match={match} />
       </Row>
       <Row>
         <Text variant="supporting" color="text" style={styles.facts}>

@@ -10,7 +10,7 @@ import { Touchable } from '../common/Touchable';
 import { describeMatch, joinAccessibleName } from './describeMatch';
 import { freshnessColors } from './freshnessColors';
 import { PlaceDisc } from './PlaceDisc';
-import { PlaceOffset } from './PlaceOffset';
+import { PlaceHeading } from './PlaceHeading';
 import { SpecialLawTag } from './SpecialLawTag';
 import { useOpenPlace } from './useOpenPlace';
 
@@ -22,23 +22,24 @@ export function StockedWaterRow({ match }: { match: PlaceMatch }) {
   const stocking = joinFacts([match.stocking?.species, age]);
   return (
     <Touchable
-      aria-label={joinAccessibleName([name, specialLaw, stocking, offset, spokenDirection])}
+      aria-label={joinAccessibleName([name, offset, stocking, specialLaw, spokenDirection])}
       onPress={() => openPlace(id)}
       style={styles.row}
     >
       <PlaceDisc type={match.layer} size={36} />
       <Column fills>
-        <Row gap={0} wraps>
-          <Text variant="cardTitle" style={styles.name}>
-            {name}
+        <PlaceHeading match={match} />
+        <Row gap={6} wraps>
+          <Text
+            variant="caption"
+            color={freshnessColors[match.freshness ?? 'older']}
+            style={styles.stocking}
+          >
+            {bindUnits(stocking)}
           </Text>
           {match.hasSpecialLaw && <SpecialLawTag />}
         </Row>
-        <Text variant="caption" color={freshnessColors[match.freshness ?? 'older']}>
-          {bindUnits(stocking)}
-        </Text>
       </Column>
-      <PlaceOffset match={match} />
     </Touchable>
   );
 }
@@ -51,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.mapInset,
     paddingVertical: 9,
   },
-  name: { flexShrink: 1, marginRight: 6 },
+  stocking: { flexShrink: 1 },
 });

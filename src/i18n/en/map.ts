@@ -125,7 +125,6 @@ export const map = {
     freshnessKey: 'Last stocked',
     stockingTitle: 'Stocking filters',
     species: 'Species',
-    speciesAndDate: 'Species & date',
     anySpecies: 'Any species',
     speciesCount: '{{count}} species',
     stockedWithin: 'Stocked within',

@@ -72,7 +72,7 @@ export function FilterBar({ results }: { results: MapResults }) {
             {...getChipProps(
               'stocking',
               t('map.filters.stockingTitle'),
-              stockingFilters || t('map.filters.speciesAndDate'),
+              stockingFilters || t('map.filters.species'),
             )}
             isSelected={stockingFilters !== ''}
           />
