@@ -2,6 +2,7 @@ export const home = {
   tagline: '{{regionName}}’s woods and waters',
   buyLicense: 'Buy a license',
   savedWaters: 'Saved waters',
+  featuredProjects: 'Open now',
   hubsTitle: 'Get outside',
   hubs: {
     fish: {

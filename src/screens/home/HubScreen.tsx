@@ -5,6 +5,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { FeaturedProjects } from '../../components/home/FeaturedProjects';
 import { HubBand } from '../../components/home/HubBand';
 import type { HomeStackParams } from '../../navigation/routes';
 import { hubColors } from '../../theme';
@@ -33,6 +34,7 @@ export function HubScreen({ route }: NativeStackScreenProps<HomeStackParams, 'Hu
           </RowGroup>
         </Section>
       ))}
+      {hub === 'science' && <FeaturedProjects />}
     </Screen>
   );
 }

@@ -34,8 +34,5 @@ export const hubSections: Record<HubName, HubSection[]> = {
     { name: 'places', linkNames: ['trailerRamps', 'carryInLaunches'] },
     { name: 'laws', linkNames: ['boatingLaws', 'ridingLaws', 'safetyCourses'] },
   ],
-  science: [
-    { name: 'science', linkNames: ['projects', 'myObservations'] },
-    { name: 'places', linkNames: ['viewingAreas'] },
-  ],
+  science: [{ name: 'science', linkNames: ['projects', 'myObservations'] }],
 };
