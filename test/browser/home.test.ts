@@ -46,7 +46,7 @@ test('the store, law and course rows open on their activity', async ({ app, back
     ['Hunt', 'Hunting laws', 'Hunt'],
     ['Hunt', 'Trapping licenses', 'Trapping'],
     ['Hunt', 'Trapping laws', 'Trap'],
-    ['Hunt', 'Learn-to-hunt workshops', 'Learn to hunt'],
+    ['Hunt', 'Learn-to-hunt workshops', 'Workshops'],
     ['Ride & Boat', 'Safety courses', 'Safety'],
     ['Ride & Boat', 'Boating laws', 'Boat'],
     ['Ride & Boat', 'Snowmobile and ATV laws', 'Ride'],
