@@ -4,7 +4,7 @@ import { formatDateTime, formatTime } from '../../domain/format/formatDate';
 import { region } from '../../region/region';
 import { i18n } from './index';
 
-/** "Saved today at 5:42 AM", or the full date for an older copy. */
+/** "Updated today at 5:42 AM", or the full date for an older copy. */
 export function describeSavedTime(savedAt: Timestamp, today: CalendarDate): string {
   return toCalendarDate(savedAt, region.timeZone) === today
     ? i18n.t('common.savedToday', { time: formatTime(savedAt, region.timeZone) })

@@ -140,7 +140,7 @@ test.describe('My registrations', () => {
 
     await openMyRegistrations(app);
 
-    await expect(app.getText(/^Saved .*\d:\d\d/)).toBeVisible();
+    await expect(app.getText(/^Updated .*\d:\d\d/)).toBeVisible();
     await expect(page.getByRole('button', { name: /^Cancel Test hunter safety/ })).toBeDisabled();
     await expect(app.getText('Canceling needs a connection.')).toBeVisible();
   });

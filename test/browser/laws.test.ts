@@ -73,5 +73,5 @@ test('the laws show offline after a restart, with their cache time', async ({ ap
   await app.openTab('Laws');
 
   await expect(app.getText('Bag limits')).toBeVisible();
-  await expect(app.getText(/^Saved today at 12:0\d PM$/)).toBeVisible();
+  await expect(app.getText(/^Updated today at 12:0\d PM$/)).toBeVisible();
 });

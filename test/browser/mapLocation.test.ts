@@ -89,7 +89,7 @@ test('after a sync at Augusta, the list is right offline in Greenville', async (
 
   await map.expectRowNames(['Wilson Pond', 'Prong Pond']);
   await expect(page.getByRole('status')).toContainText('Offline');
-  await expect(app.getText(/^Saved today at 10:0\d AM/)).toBeVisible();
+  await expect(app.getText(/^Updated today at 10:0\d AM/)).toBeVisible();
 });
 
 test('a new fix updates the distances and leaves a zoomed map where it is', async ({

@@ -31,7 +31,7 @@ test.describe('an angler who synchronized once and is now offline', () => {
     });
     await insertLawSection(backend.context, { body: lawText, placeIds: [flyPond.id] });
     await app.open({ location: 'ask', position: GREENVILLE, time: '2027-05-15T09:00:00Z' });
-    await expect(app.getText(/^Saved today/)).toBeVisible();
+    await expect(app.getText(/^Updated today/)).toBeVisible();
     await app.goOffline();
     await app.restart();
   });

@@ -103,7 +103,7 @@ test('acceptance 7: a purchased license shows a signed QR code in airplane mode'
   await app.goOffline();
   await app.restart();
   await app.openTab('Wallet');
-  await expect(app.getText(/^Saved /)).toBeVisible();
+  await expect(app.getText(/^Updated /)).toBeVisible();
   await app.pressButton(/^Resident Fishing License/);
 
   const [{ number, validTo }] = await buyer.listLicenses();

@@ -70,7 +70,7 @@ test('offline, the list shows its cache time and disables adding and renewing', 
   await expect(app.getText('2019 Lund Fury')).toBeVisible();
   await app.goOffline();
 
-  await expect(app.getText(/^Saved today at/)).toBeVisible();
+  await expect(app.getText(/^Updated today at/)).toBeVisible();
   await expect(app.getText('Adding, changing and renewing need a connection.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add a boat or vehicle' })).toBeDisabled();
   await app.pressButton(/^2019 Lund Fury/);

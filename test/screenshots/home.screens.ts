@@ -6,7 +6,7 @@ test.use({ hasSample: true });
 
 test('guest and hubs', async ({ app, page }) => {
   await app.open();
-  await expect(app.getText(/^Saved today/)).toBeVisible();
+  await expect(app.getText(/^Updated today/)).toBeVisible();
   await captureScreen(page, 'home-guest');
 
   for (const title of ['Fish', 'Hunt', 'Explore', 'Ride & Boat', 'Community Science']) {
@@ -18,7 +18,7 @@ test('guest and hubs', async ({ app, page }) => {
 
 test('resident', async ({ app, backend, page }) => {
   await app.open({ session: await logInAsResident(backend) });
-  await expect(app.getText(/^Saved today/).first()).toBeVisible();
+  await expect(app.getText(/^Updated today/).first()).toBeVisible();
   await captureScreen(page, 'home-resident');
   await app.getText('Sample Wildlife Agency').scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-resident-foot');

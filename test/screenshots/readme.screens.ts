@@ -24,7 +24,7 @@ test("the README's picture", async ({ app, backend, page }) => {
   }
 
   await app.open({ session: await logInAsResident(backend) });
-  await expect(app.getText(/^Saved today/).first()).toBeVisible();
+  await expect(app.getText(/^Updated today/).first()).toBeVisible();
   await addPanel();
   await app.openTab('Map');
   await page.frameLocator('iframe').locator('#map[aria-busy="false"]').waitFor();

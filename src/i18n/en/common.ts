@@ -19,8 +19,8 @@ export const common = {
   noAppForAction: 'No app on this phone can open that.',
   signIn: 'Sign in',
   createAccount: 'Create account',
-  savedToday: 'Saved today at {{time}}',
-  savedOn: 'Saved {{dateTime}}',
+  savedToday: 'Updated today at {{time}}',
+  savedOn: 'Updated {{dateTime}}',
   updateFailed: 'Could not update',
   notDownloaded: {
     title: 'Not downloaded yet',
