@@ -37,17 +37,16 @@ function createEntry<Item>(item: Item, fields: NameSearchFields<Item>): Entry<It
   return { item, names, nameText, fullText: nameText + context };
 }
 
-/** Plain loops: this runs for every entry on each keystroke, in an interpreter. */
 function includesAny(text: string, patterns: TermPatterns): boolean {
-  for (const pattern of patterns) if (text.includes(pattern)) return true;
-  return false;
+  return patterns.some(pattern => text.includes(pattern));
 }
 
-function filterEntries<Item>(entries: Entry<Item>[], terms: TermPatterns[]): Entry<Item>[] {
-  return terms.reduce(
-    (matches, patterns) => matches.filter(entry => includesAny(entry.fullText, patterns)),
-    entries,
-  );
+function filterByTerm<Item>(entries: Entry<Item>[], patterns: TermPatterns): Entry<Item>[] {
+  // This runs over every entry on each keystroke, and most terms have a single pattern.
+  const [pattern] = patterns;
+  return pattern && patterns.length === 1
+    ? entries.filter(entry => entry.fullText.includes(pattern))
+    : entries.filter(entry => includesAny(entry.fullText, patterns));
 }
 
 /** "st" may abbreviate "saint" or begin "stream". */
@@ -119,7 +118,7 @@ export function createNameSearch<Item>(
   function findGroups(words: string[]): Entry<Item>[][] {
     if (words.length === 0) return [];
     for (const terms of generateReadings(words)) {
-      const matches = filterEntries(entries, terms);
+      const matches = terms.reduce(filterByTerm, entries);
       if (matches.length > 0) return groupByRelevance(matches, words, terms);
     }
     return [];

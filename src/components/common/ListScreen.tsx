@@ -35,6 +35,7 @@ export function ListScreen<Item>({
         {...scrollProps}
         data={items}
         keyExtractor={getKey}
+        initialNumToRender={6}
         windowSize={7}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListHeaderComponent={
