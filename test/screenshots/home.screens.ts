@@ -30,3 +30,23 @@ test('first launch without signal', async ({ app, page }) => {
   await app.pressButton(/^Fish /);
   await captureScreen(page, 'hub-not-downloaded');
 });
+
+test('loading', async ({ app, backend, page }) => {
+  backend.faultProxy.setFault({ kind: 'hang' });
+  await app.open();
+  await captureScreen(page, 'home-loading');
+  await app.pressButton('Buy a license');
+  await captureScreen(page, 'list-loading');
+  await expect(app.getText(/took too long/)).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'list-timed-out');
+});
+
+test('guest prompts', async ({ app, page }) => {
+  await app.open();
+  await app.openTab('Account');
+  for (const label of ['Past orders', 'My harvests', 'My observations', 'Boats and vehicles']) {
+    await app.pressButton(new RegExp(`^${label} `));
+    await captureScreen(page, `guest-${label.split(' ').at(-1)}`);
+    await app.pressButton('Back');
+  }
+});

@@ -38,7 +38,14 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected, isFloating && floatingShadow]}>
+      <View
+        style={[
+          styles.chip,
+          role === 'button' && styles.withCaret,
+          isSelected && styles.selected,
+          isFloating && floatingShadow,
+        ]}
+      >
         {leading}
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text
@@ -75,6 +82,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  withCaret: { gap: 4, paddingRight: 8 },
   selected: { borderColor: colors.positive, backgroundColor: colors.action },
   label: { flexShrink: 1 },
 });

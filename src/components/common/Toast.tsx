@@ -8,8 +8,8 @@ import { Text } from './Text';
 
 const VISIBLE_MS = 4000;
 
-/** Clears the tab bar and a pinned footer. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar and a pinned footer, also at the largest text size. */
+const BOTTOM_OFFSET = 120;
 
 /** Shows the message that was last given to `services.toast`. */
 export function Toast() {
