@@ -1,6 +1,6 @@
 import type * as L from 'leaflet';
 import type { Position } from '../../domain/geo/position';
-import type { CameraMessage, MapInsets, MapView } from '../protocol';
+import type { CameraMessage, MapInsets, MapState, MapView } from '../protocol';
 import { sendMessage } from './bridge';
 import { getContainerCenter, getPanLimits, getView, resolveView } from './viewGeometry';
 
@@ -8,9 +8,10 @@ import { getContainerCenter, getPanLimits, getView, resolveView } from './viewGe
 const REVEAL_MARGIN_PIXELS = 56;
 
 /** Moves the map, keeps its view across resizes, and reports each view to the app. */
-export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: boolean) {
+export function createCamera(map: L.Map, initialState: MapState, isAnimated: boolean) {
   const container = map.getContainer();
-  let insets = initialInsets;
+  const { controlSize } = initialState;
+  let { insets } = initialState;
   /** A `fit` target follows the size and the insets until the user touches the map. */
   let target: CameraMessage = { type: 'fit', bounds: null };
   let isTargetPending = true;
@@ -27,7 +28,7 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
     if (isTargetPending) return;
     isUserInControl = false;
     map.options.maxBounds = undefined;
-    const view = resolveView(map, target, insets);
+    const view = resolveView(map, target, insets, controlSize);
     // Leaflet fires `zoomstart` a frame late, and its animation would undo a move made before then.
     isZooming = view.zoom !== map.getZoom();
     map.setView(getContainerCenter(map, view, insets), view.zoom, { animate });
@@ -87,7 +88,7 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
     isSteady: () => !isTargetPending && !isZooming,
 
     changeZoom(delta: number): void {
-      const { center, zoom } = resolveView(map, target, insets);
+      const { center, zoom } = resolveView(map, target, insets, controlSize);
       moveToTarget({ type: 'center', center, zoom: zoom + delta });
     },
 
@@ -108,7 +109,7 @@ export function createCamera(map: L.Map, initialInsets: MapInsets, isAnimated: b
     /** Centers on `position` if it is off screen or under an overlay. */
     revealPosition(position: Position): void {
       if (!isVisible()) return;
-      const { center, zoom } = resolveView(map, target, insets);
+      const { center, zoom } = resolveView(map, target, insets, controlSize);
       const offset = map.project(position, zoom).subtract(map.project(center, zoom));
       const { x: width, y: height } = map.getSize();
       const isInView =

@@ -36,7 +36,7 @@ export function createMapPage(settings: MapSettings, initialState: MapState) {
     inertia: isAnimated,
   });
   const container = map.getContainer();
-  const camera = createCamera(map, state.insets, isAnimated);
+  const camera = createCamera(map, state, isAnimated);
   const baseLayer = new BaseLayer().addTo(map);
   const onPinPress = (id: string) => sendMessage({ type: 'pinPress', id });
   const pinLayer = createPinLayer(map, settings, { onPinPress, onClusterPress: camera.zoomTo });

@@ -1,7 +1,7 @@
 import * as L from 'leaflet';
 import type { BoundingBox } from '../../domain/geo/boundingBox';
 import type { Position } from '../../domain/geo/position';
-import type { CameraMessage, MapInsets, MapView } from '../protocol';
+import type { CameraMessage, MapInsets, MapState, MapView } from '../protocol';
 import { MAX_ZOOM, MIN_ZOOM } from '../tileFormat';
 
 /** Defined by `buildPage`. */
@@ -47,7 +47,12 @@ export function getContainerCenter(map: L.Map, view: MapView, insets: MapInsets)
   return map.unproject(point, view.zoom);
 }
 
-export function resolveView(map: L.Map, target: CameraMessage, insets: MapInsets): MapView {
+export function resolveView(
+  map: L.Map,
+  target: CameraMessage,
+  insets: MapInsets,
+  controlSize: MapState['controlSize'],
+): MapView {
   if (target.type === 'center') {
     // Leaflet has no zoom until its first view is set.
     const zoom = target.zoom ?? map.getZoom() ?? MAX_FIT_ZOOM;
@@ -58,17 +63,19 @@ export function resolveView(map: L.Map, target: CameraMessage, insets: MapInsets
     map.project(bounds.getNorthWest(), 0),
     map.project(bounds.getSouthEast(), 0),
   );
-  const width = map.getSize().x - insets.left - insets.right - 2 * FIT_PADDING_PIXELS;
   const height = map.getSize().y - insets.top - insets.bottom - 2 * FIT_PADDING_PIXELS;
+  // On a short screen the app's buttons reach the frame's widest part, so it goes to their left.
+  const controlWidth = controlSize && controlSize.height > height / 2 ? controlSize.width : 0;
+  const width =
+    map.getSize().x - insets.left - insets.right - controlWidth - 2 * FIT_PADDING_PIXELS;
   const scale = Math.min(
     Math.max(1, width) / box.getSize().x,
     Math.max(1, height) / box.getSize().y,
   );
 
-  return {
-    center: clampToRegion(map.unproject(box.getCenter(), 0)),
-    zoom: snapZoom(Math.log2(scale), MAX_FIT_ZOOM),
-  };
+  const zoom = snapZoom(Math.log2(scale), MAX_FIT_ZOOM);
+  const center = box.getCenter().add([controlWidth / 2 / 2 ** zoom, 0]);
+  return { center: clampToRegion(map.unproject(center, 0)), zoom };
 }
 
 /** The Leaflet `maxBounds` that keep the center of the area inside `insets` within the region. */
