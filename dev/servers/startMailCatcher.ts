@@ -21,6 +21,8 @@ export async function startMailCatcher() {
     onConnect: (_session, done) => done(isAvailable ? null : new Error('Service not available')),
     onData: (stream, _session, done) => void storeMessage(stream).then(() => done(), done),
   });
+  // A sender that dies mid-message raises this event, which would otherwise end the process.
+  smtpServer.on('error', () => {});
   const port = await listenOnLoopback(smtpServer.server);
 
   return {
